@@ -1,0 +1,18 @@
+export function sumOf<Item>(items: readonly Item[], value: (item: Item) => number): number {
+  return items.reduce((total, item) => total + value(item), 0);
+}
+
+export function countOf<Item>(items: readonly Item[], test: (item: Item) => unknown): number {
+  return items.filter(test).length;
+}
+
+/** A sorted copy, lowest key first. Equal items keep their order. */
+export function sortedBy<Item>(
+  items: readonly Item[],
+  key: (item: Item) => number | string,
+): Item[] {
+  return items
+    .map((item) => ({ item, rank: key(item) }))
+    .sort((a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank))
+    .map(({ item }) => item);
+}
