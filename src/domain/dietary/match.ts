@@ -1,0 +1,66 @@
+import {
+  type Allergen,
+  type Diet,
+  DIETARY_NEEDS,
+  type DietaryNeed,
+  type Exclusion,
+} from '@/domain/packs/vocabulary';
+import type { Guest } from '@/domain/records/guest';
+import { listed } from '@/domain/words';
+
+import { NEED_LABELS, NUTS } from './labels';
+
+/** What is in a bag item, food, cake or craft. */
+export type Contents = { allergens?: readonly Allergen[]; exclusions?: readonly Exclusion[] };
+
+type Rule = { avoids: readonly (Allergen | Exclusion)[]; cause: string };
+
+const FROM_ANIMALS = ['meat', 'pork', 'gelatine', 'insect'] as const;
+const SHELLFISH = ['crustaceans', 'molluscs'] as const;
+
+const DIET_RULES: Record<Diet, Rule> = {
+  vegetarian: { avoids: [...FROM_ANIMALS, ...SHELLFISH, 'fish'], cause: 'Not vegetarian' },
+  vegan: {
+    avoids: [...FROM_ANIMALS, ...SHELLFISH, 'fish', 'milk', 'eggs', 'honey'],
+    cause: 'Not vegan',
+  },
+  // Only the label can say whether meat or gelatine is halal or kosher.
+  halal: { avoids: [...FROM_ANIMALS, 'alcohol'], cause: 'May not be halal' },
+  kosher: { avoids: [...FROM_ANIMALS, ...SHELLFISH], cause: 'May not be kosher' },
+};
+
+function isDiet(need: DietaryNeed): need is Diet {
+  return need in DIET_RULES;
+}
+
+function ruleFor(need: DietaryNeed): Rule {
+  return isDiet(need) ? DIET_RULES[need] : { avoids: [need], cause: NEED_LABELS[need] };
+}
+
+/** The one rule that matches a guest to anything eaten or handled. It goes by the chips alone. */
+export function clashingNeeds(guest: Pick<Guest, 'needs'>, contents: Contents): DietaryNeed[] {
+  const held = [...(contents.allergens ?? []), ...(contents.exclusions ?? [])];
+  return DIETARY_NEEDS.filter(
+    (need) =>
+      guest.needs.includes(need) && ruleFor(need).avoids.some((thing) => held.includes(thing)),
+  );
+}
+
+/** One line a cause, for all but the guests who said no: "Gluten: check for Dev". */
+export function dietaryWarnings(
+  guests: readonly Pick<Guest, 'childName' | 'needs' | 'rsvp'>[],
+  contents: Contents,
+): string[] {
+  const clashes = guests
+    .filter((guest) => guest.rsvp !== 'no' && guest.needs.length > 0)
+    .map((guest) => ({ name: guest.childName, needs: clashingNeeds(guest, contents) }));
+  const namesFor = (need: DietaryNeed): string =>
+    listed(clashes.filter(({ needs }) => needs.includes(need)).map(({ name }) => name));
+  const nutsAgree = namesFor('peanuts') === namesFor('tree-nuts');
+
+  const lines = DIETARY_NEEDS.filter(namesFor).map((need) => {
+    const cause = nutsAgree && NUTS.includes(need) ? 'Nuts' : ruleFor(need).cause;
+    return `${cause}: check for ${namesFor(need)}`;
+  });
+  return [...new Set(lines)];
+}
