@@ -1,4 +1,4 @@
-import { sumOf } from '@/domain/lists';
+import { sortedBy, sumOf } from '@/domain/lists';
 import type { Plan } from '@/domain/plan';
 import type { Party } from '@/domain/records/party';
 import type { RunStep } from '@/domain/records/runStep';
