@@ -13,8 +13,8 @@ const FLAG_COLOURS = ['#E8604C', '#F2B63C', '#3FA77A'];
 
 // The mark is drawn about the origin, on a canvas 1,000 units square. The string is an arc, and
 // each flag is one shape turned about that arc's centre.
-const STRING = { radius: 900, halfAngle: 26, width: 30, lowestY: -105 };
-const FLAG = { halfAngle: 6.35, step: 16, drop: 310, rounding: 19, gap: 14 };
+const STRING = { radius: 1000, halfAngle: 24.2, width: 28, lowestY: -108 };
+const FLAG = { halfAngle: 5.75, step: 14.7, drop: 325, rounding: 21 };
 
 interface Artwork {
   file: string;
@@ -27,7 +27,7 @@ interface Artwork {
 }
 
 // Android may crop an adaptive icon to a circle of 66/108 of its width, and a splash to 192/200.
-const ADAPTIVE_SCALE = 0.63;
+const ADAPTIVE_SCALE = 0.6;
 
 const ARTWORKS: Artwork[] = [
   { file: 'icon.png', pixels: 1024, scale: 1, ink: INK, paperRadius: 0 },
@@ -50,7 +50,8 @@ function sag(radius: number, halfAngle: number): string {
 }
 
 function drawFlag(colour: string, place: number): string {
-  const top = STRING.radius + STRING.width / 2 + FLAG.gap + FLAG.rounding;
+  // The rounding stroke grows the flag, whose top edge must stay hidden behind the string.
+  const top = STRING.radius - STRING.width / 3 + FLAG.rounding;
   return `<path d="${sag(top, FLAG.halfAngle)}L0 ${top + FLAG.drop}Z" fill="${colour}"
     stroke="${colour}" stroke-width="${FLAG.rounding * 2}" stroke-linejoin="round"
     transform="rotate(${(1 - place) * FLAG.step})"/>`;
