@@ -1,0 +1,30 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { Entitlement } from '@/domain/records/device';
+
+/** Play sometimes lists no purchases by mistake, so Pro outlasts the last sight of one by this. */
+const GRACE_DAYS = 14;
+
+interface OwnershipAnswer {
+  status: 'ok' | 'cancelled' | 'failed';
+  proUnlocked: boolean;
+  refunded?: boolean;
+}
+
+/** Gives back `current` itself when there is nothing to save. */
+export function nextEntitlement(
+  current: Entitlement | undefined,
+  answer: OwnershipAnswer,
+  now: Date,
+): Entitlement | undefined {
+  const lastVerifiedAt = now.toISOString();
+  if (answer.proUnlocked) return { proUnlocked: true, lastVerifiedAt };
+  if (answer.status !== 'ok' || !current?.proUnlocked) return current;
+
+  const lastSeen = new Date(current.lastVerifiedAt);
+  if (answer.refunded || now >= addDays(lastSeen, GRACE_DAYS)) {
+    return { proUnlocked: false, lastVerifiedAt };
+  }
+  // A date from a clock that ran ahead would stretch the grace period.
+  return lastSeen > now ? { proUnlocked: true, lastVerifiedAt } : current;
+}
