@@ -16,10 +16,11 @@ const PICKUP_MINUTES = 10;
 const SHORTEST_FREE_TIME = 30;
 
 /** Who takes the minutes that nobody asks for, the most willing first. */
-const STRETCHY: Role[] = ['sleep', 'play', 'bags', 'game', 'calm', 'arrive', 'film', 'decorate'];
+const STRETCHY: Role[] = ['play', 'bags', 'game', 'calm', 'arrive', 'film', 'decorate'];
 
 function lengthsFor(party: Party): Record<Role, Lengths> {
   const toddlers = isToddlerParty(party);
+  const overnight = isOvernight(party);
   const young = party.childAge <= 6;
   const craft = hasShortCraft(party) ? SHORT_CRAFT_MINUTES : 25;
   const game: Lengths = toddlers ? [10, 10, 10] : [10, 15, young ? 20 : 30];
@@ -28,7 +29,7 @@ function lengthsFor(party: Party): Record<Role, Lengths> {
     decorate: [30, 55, 55],
     'lay-out': [20, 40, 40],
     dress: [10, 25, 25],
-    arrive: [10, 15, isOvernight(party) ? 35 : 20],
+    arrive: [10, 15, overnight ? 35 : 20],
     craft: [craft, craft, craft],
     game,
     play: toddlers ? [15, 30, 45] : game,
@@ -36,8 +37,8 @@ function lengthsFor(party: Party): Record<Role, Lengths> {
     cake: [10, 10, 15],
     calm: toddlers ? [5, 10, 10] : game,
     film: [30, Math.min(filmMin, 105), filmMin],
-    sleep: [240, 240, 240],
-    breakfast: [30, 45, 45],
+    sleep: overnight ? [240, 240, 240] : [5, 10, 30],
+    breakfast: overnight ? [30, 45, 45] : [5, 10, 30],
     bags: [5, 10, 10],
     pickup: [PICKUP_MINUTES, PICKUP_MINUTES, PICKUP_MINUTES],
   };
