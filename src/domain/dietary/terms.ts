@@ -93,7 +93,8 @@ export const FILLER =
   can cannot cant careful carries carry check child completely contain containing contains cooked dad definitely diet
   dietary disease dislikes do does doesnt dont drink eat eating eats eg either else epi epipen epipens especially etc
   even except fine food foods for free from gets give had has have he her hes highly his i if in inc
-  including ingredients intolerance intolerances intolerant is isnt it its jext just keep keeps kind kinds like likes may mild mildly
+  including ingredients intolerance intolerances intolerant is isnt it its jext just keep keeps kind kinds
+  know known sure unknown unsure like likes may mild mildly
   mom mum must need needs neither never no non none nor not of ok okay on only or other own parent parents pen
   piriton please pls plus possible possibly prefers product products protein raw reaction reactions reacts really
   requirements sensitive sensitivity serious severe severely she shes should slight slightly so some strict strictly
