@@ -16,3 +16,16 @@ export function sortedBy<Item>(
     .sort((a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank))
     .map(({ item }) => item);
 }
+
+/** The first `limit` items of a run of groups, each group with its full count. */
+export function firstAcross<Item>(
+  groups: readonly [heading: string, items: Item[]][],
+  limit: number,
+): { heading: string; items: Item[]; total: number }[] {
+  let left = limit;
+  return groups.flatMap(([heading, all]) => {
+    const items = all.slice(0, left);
+    left -= items.length;
+    return items.length > 0 ? [{ heading, items, total: all.length }] : [];
+  });
+}

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { CURRENCIES } from '@/domain/money/currencies';
 import { LIMITS } from '@/domain/limits';
+import { CURRENCIES } from '@/domain/money/currencies';
 import { THEMES } from '@/domain/packs/catalogue';
 import { VENUES } from '@/domain/packs/vocabulary';
 

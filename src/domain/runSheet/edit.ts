@@ -2,6 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import { sortedBy, sumOf } from '@/domain/lists';
 import type { Pack } from '@/domain/packs/schema';
 import { patchRecord, type Plan } from '@/domain/plan';
+import { type Readings, readText, readWholeNumber } from '@/domain/reading';
 import { type RunStep, STEP_FIELDS, type StepField } from '@/domain/records/runStep';
 
 import { planRunSheet } from './plan';
@@ -15,7 +16,15 @@ import {
   stageOf,
 } from './steps';
 
-export { MIN_STEP_MINUTES };
+export function readStepDraft(
+  draft: Record<StepField, string>,
+): Readings<Pick<RunStep, StepField>> {
+  return {
+    title: readText(draft.title, LIMITS.titleLength, 'Give the step a title.'),
+    durationMin: readWholeNumber(draft.durationMin, MIN_STEP_MINUTES, LIMITS.maxDurationMin),
+    notes: readText(draft.notes, LIMITS.noteLength),
+  };
+}
 
 function patchStep(plan: Plan, stepId: string, changes: Partial<RunStep>): Plan {
   const patched = patchRecord(plan, 'runSteps', stepId, changes);

@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { readdirSync } from 'node:fs';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { PACK_IDS, packOf } from '#test/support/builders';

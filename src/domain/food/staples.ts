@@ -1,0 +1,140 @@
+import type { Food } from '@/domain/packs/schema';
+import { youngestAge } from '@/domain/party/ages';
+import { isOvernight } from '@/domain/party/timing';
+import type { Party } from '@/domain/records/party';
+
+export type Staple = {
+  name: string;
+  art: string;
+  /** The amount for a child of 7 to 9, or for an adult. */
+  each: number;
+  unit: string;
+  /** How many of each supply's units go into one of the line's. */
+  supplies: Record<string, number>;
+  meal: 'party' | 'breakfast' | 'adults';
+  /** A chosen food idea of this course takes its place. */
+  givesWayTo?: Food['course'];
+  suits?: (party: Party) => boolean;
+};
+
+const SANDWICH = { bread: 1, butter: 5, cheddar: 15 };
+const hasToddlers = (party: Party): boolean => youngestAge(party) <= 3;
+
+/** The plain menu that every party starts with. The keys are stored, so never change. */
+export const STAPLES: Record<string, Staple> = {
+  sandwiches: {
+    name: 'Sandwiches',
+    art: '1f96a',
+    each: 2,
+    unit: 'sandwich',
+    supplies: SANDWICH,
+    meal: 'party',
+  },
+  pizza: {
+    name: 'Pizza',
+    art: '1f355',
+    each: 1,
+    unit: 'slice',
+    supplies: { pizza: 1 },
+    meal: 'party',
+    givesWayTo: 'savoury',
+  },
+  crisps: {
+    name: 'Crisps',
+    art: '1f954',
+    each: 15,
+    unit: 'g',
+    supplies: { crisps: 1 },
+    meal: 'party',
+    suits: (party) => !hasToddlers(party),
+  },
+  breadsticks: {
+    name: 'Breadsticks',
+    art: '1f956',
+    each: 2,
+    unit: 'stick',
+    supplies: { breadsticks: 1 },
+    meal: 'party',
+    suits: hasToddlers,
+  },
+  vegetables: {
+    name: 'Cucumber sticks',
+    art: '1f952',
+    each: 40,
+    unit: 'g',
+    supplies: { cucumber: 1 },
+    meal: 'party',
+  },
+  fruit: {
+    name: 'Satsumas',
+    art: '1f34a',
+    each: 0.5,
+    unit: 'satsuma',
+    supplies: { satsumas: 1 },
+    meal: 'party',
+  },
+  biscuits: {
+    name: 'Biscuits',
+    art: '1f36a',
+    each: 2,
+    unit: 'biscuit',
+    supplies: { 'plain-biscuits': 1 },
+    meal: 'party',
+    givesWayTo: 'sweet',
+  },
+  squash: {
+    name: 'Squash',
+    art: '1f964',
+    each: 2,
+    unit: 'cup',
+    supplies: { squash: 30 },
+    meal: 'party',
+  },
+  cereal: {
+    name: 'Cereal and milk',
+    art: '1f963',
+    each: 1,
+    unit: 'bowl',
+    supplies: { cereal: 30, milk: 125 },
+    meal: 'breakfast',
+  },
+  croissants: {
+    name: 'Croissants and jam',
+    art: '1f950',
+    each: 1,
+    unit: 'croissant',
+    supplies: { croissants: 1, jam: 15 },
+    meal: 'breakfast',
+  },
+  juice: {
+    name: 'Orange juice',
+    art: '1f9c3',
+    each: 1,
+    unit: 'cup',
+    supplies: { 'orange-juice': 150 },
+    meal: 'breakfast',
+  },
+  'adult-food': {
+    name: 'Sausage rolls for adults',
+    art: '1f95f',
+    each: 2,
+    unit: 'roll',
+    supplies: { 'sausage-rolls': 1 },
+    meal: 'adults',
+  },
+  'adult-drinks': {
+    name: 'Tea for adults',
+    art: '2615',
+    each: 1.5,
+    unit: 'cup',
+    supplies: { 'tea-bags': 1, milk: 30 },
+    meal: 'adults',
+  },
+};
+
+export function staplesFor(party: Party): [key: string, staple: Staple][] {
+  const served = { party: true, breakfast: isOvernight(party), adults: party.adults > 0 };
+  return Object.entries(STAPLES).filter(
+    ([, { meal, suits }]) => served[meal] && (suits?.(party) ?? true),
+  );
+}

@@ -1,0 +1,36 @@
+import { hasDietaryNeed } from '@/domain/dietary/guest';
+import { LIMITS } from '@/domain/limits';
+import { sortedBy, sumOf } from '@/domain/lists';
+import type { Plan } from '@/domain/plan';
+import type { Guest, Rsvp } from '@/domain/records/guest';
+
+export const RSVP_LABELS: Record<Rsvp, string> = {
+  pending: 'Pending',
+  yes: 'Yes',
+  no: 'No',
+  maybe: 'Maybe',
+};
+
+export function byName(guests: readonly Guest[]): Guest[] {
+  return sortedBy(guests, (guest) => guest.childName.normalize('NFD').toLowerCase());
+}
+
+export function withReply(guests: readonly Guest[], rsvp: Rsvp): Guest[] {
+  return guests.filter((guest) => guest.rsvp === rsvp);
+}
+
+/** The guests with a dietary need who have not said no. */
+export function childrenToCheck(guests: readonly Guest[]): Guest[] {
+  return guests.filter((guest) => guest.rsvp !== 'no' && hasDietaryNeed(guest));
+}
+
+/** Everyone who has not said no, and their siblings. */
+export function listHeadcount(guests: readonly Guest[]): number {
+  return sumOf(guests, (guest) => (guest.rsvp === 'no' ? 0 : 1 + guest.siblings));
+}
+
+/** The guest count that the list points to, when the party is planned for another. */
+export function suggestedGuestCount(plan: Plan): number | undefined {
+  const count = Math.min(listHeadcount(plan.guests), LIMITS.guestCount);
+  return count > 0 && count !== plan.party.guestCount ? count : undefined;
+}

@@ -1,0 +1,89 @@
+import { spentIn } from '@/domain/budget/totals';
+import type { Day } from '@/domain/calendar';
+import { overdueTasks } from '@/domain/checklist/schedule';
+import type { Formats } from '@/domain/formats';
+import { childrenToCheck, suggestedGuestCount, withReply } from '@/domain/guests/headcount';
+import { countOf } from '@/domain/lists';
+import { capacityWarning } from '@/domain/party/capacity';
+import type { Plan } from '@/domain/plan';
+import { runSheetDrift } from '@/domain/runSheet/edit';
+import { counted } from '@/domain/words';
+
+import type { ToolId } from './tools';
+
+export type Concern = { tool: ToolId; message: string; urgent?: boolean };
+
+function when(condition: unknown, concern: Concern): Concern[] {
+  return condition ? [concern] : [];
+}
+
+function beforeTheDay(plan: Plan): Concern[] {
+  const { party, guests } = plan;
+  const waiting = withReply(guests, 'pending').length;
+  const dietary = childrenToCheck(guests).length;
+  const listed = suggestedGuestCount(plan);
+  const drift = runSheetDrift(plan);
+  const unpaid = countOf(
+    plan.suppliers,
+    (supplier) =>
+      supplier.status !== 'cancelled' && supplier.depositMinor > 0 && !supplier.depositPaid,
+  );
+
+  return [
+    ...when(guests.length === 0, { tool: 'guests', message: 'No one is on the guest list yet' }),
+    ...when(waiting, {
+      tool: 'guests',
+      message: `${counted(waiting, 'guest has', 'guests have')} not replied`,
+    }),
+    ...when(listed, {
+      tool: 'guests',
+      message: `Planned for ${party.guestCount}, but the list comes to ${listed}`,
+    }),
+    ...when(dietary, {
+      tool: 'allergy-sheet',
+      message: `${counted(dietary, 'child has', 'children have')} dietary needs`,
+    }),
+    ...when(drift.startMin || drift.pickupMin, {
+      tool: 'run-sheet',
+      message: "The run sheet misses the party's times",
+    }),
+    ...when(capacityWarning(party.venueType, party.guestCount), {
+      tool: 'venue-advisor',
+      message: `${party.guestCount} guests is a lot for this venue`,
+    }),
+    ...when(party.venueType === 'outdoor' && !party.backupVenue, {
+      tool: 'weather-plan',
+      message: 'There is no wet-weather backup yet',
+    }),
+    ...when(unpaid, { tool: 'suppliers', message: `${counted(unpaid, 'deposit')} still to pay` }),
+  ];
+}
+
+/** What needs the parent's attention, the most pressing first. */
+export function concernsOf(plan: Plan, today: Day, formats: Formats): Concern[] {
+  if (plan.party.status === 'archived') return [];
+  const overdue = overdueTasks(plan, today).length;
+  const unthanked = countOf(withReply(plan.guests, 'yes'), (guest) => !guest.thankYouSent);
+
+  return [
+    ...when(overdue, {
+      tool: 'checklist',
+      message: `${counted(overdue, 'task is', 'tasks are')} overdue`,
+      urgent: true,
+    }),
+    ...plan.categories.flatMap((category) => {
+      const over = spentIn(plan, category) - category.estimateMinor;
+      return when(over > 0, {
+        tool: 'budget',
+        message: `${category.name} is ${formats.money(over)} over budget`,
+        urgent: true,
+      });
+    }),
+    ...(today > plan.party.date
+      ? when(unthanked, {
+          tool: 'thank-yous',
+          message: `${counted(unthanked, 'thank-you')} still to send`,
+        })
+      : beforeTheDay(plan)),
+  ];
+}
