@@ -1,4 +1,5 @@
-import { storeBillingFor } from '../../modules/store-billing';
+import { storeBillingFor } from '@/modules/store-billing';
+
 import { type Billing, PRO_PRODUCT_ID } from './billing.types';
 
 export const billing: Billing | undefined = storeBillingFor(PRO_PRODUCT_ID);
