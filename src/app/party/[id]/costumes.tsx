@@ -1,0 +1,1 @@
+export { CostumesScreen as default } from '@/features/ideas/shelfScreens';

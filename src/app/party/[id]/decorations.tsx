@@ -1,0 +1,1 @@
+export { DecorationsScreen as default } from '@/features/ideas/shelfScreens';

@@ -1,0 +1,1 @@
+export { FoodIdeasScreen as default } from '@/features/ideas/shelfScreens';

@@ -1,0 +1,1 @@
+export { RunSheetScreen as default } from '@/features/run-sheet/RunSheetScreen';

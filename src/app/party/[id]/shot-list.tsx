@@ -1,0 +1,1 @@
+export { ShotListScreen as default } from '@/features/ideas/shelfScreens';

@@ -1,0 +1,1 @@
+export { ThemePackScreen as default } from '@/features/ideas/ThemePackScreen';

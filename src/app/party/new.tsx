@@ -1,0 +1,1 @@
+export { NewPartyScreen as default } from '@/features/setup/NewPartyScreen';

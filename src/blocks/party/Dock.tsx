@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { hubRoute, openTool, toolRoute } from '@/blocks/routes';
+import { Icon, type IconName } from '@/components/Icon';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { TOOLS } from '@/domain/tools/tools';
+import { corner, lift, size, space } from '@/theme/metrics';
+import { paintedStyles } from '@/theme/paintedStyles';
+
+const ICONS = {
+  hub: 'hub',
+  checklist: 'checklist',
+  'run-sheet': 'clock',
+  guests: 'guests',
+  budget: 'budget',
+} satisfies Record<string, IconName>;
+
+type Berth = keyof typeof ICONS;
+
+export function isInDock(screen: string): screen is Berth {
+  return screen in ICONS;
+}
+
+/** The core job's five screens. Moving between them keeps the Hub one step back. */
+export function Dock({ partyId, current }: { partyId: string; current: Berth }): ReactElement {
+  const styles = useStyles();
+
+  function go(berth: Berth): void {
+    if (berth === current) return;
+    if (berth === 'hub') router.dismissTo(hubRoute(partyId));
+    else if (current === 'hub') openTool(partyId, berth);
+    else router.replace(toolRoute(partyId, berth));
+  }
+
+  return (
+    <View role="tablist" aria-label="Party" style={styles.dock}>
+      {(Object.keys(ICONS) as Berth[]).map((berth) => (
+        <Tap
+          key={berth}
+          role="tab"
+          aria-selected={berth === current}
+          onPress={() => go(berth)}
+          style={[styles.berth, berth === current && styles.current]}
+        >
+          <Icon name={ICONS[berth]} tone="onDock" />
+          <Text variant="dock" tone="onDock" numberOfLines={1}>
+            {berth === 'hub' ? 'Hub' : TOOLS[berth].name}
+          </Text>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = paintedStyles((colours) => ({
+  dock: {
+    height: size.dock,
+    flexDirection: 'row',
+    padding: space.xs,
+    borderRadius: corner.round,
+    backgroundColor: colours.dock,
+    boxShadow: lift,
+  },
+  berth: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: corner.round,
+  },
+  current: { backgroundColor: colours.dockActive },
+}));
