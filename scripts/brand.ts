@@ -1,6 +1,5 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from './lib/browser';

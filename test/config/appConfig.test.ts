@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import type { ExpoConfig } from 'expo/config';
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 import { describe, expect, test } from 'vitest';

@@ -1,6 +1,5 @@
 import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
-
 import { expect, test } from 'vitest';
 
 import { sumOf } from '@/domain/lists';

@@ -1,0 +1,3 @@
+import { buildForTests } from './lib/builds';
+
+void buildForTests();

@@ -1,0 +1,16 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+export type Site = { url: string; close: () => void };
+
+/** Serves a web build to this machine only. Port 0 is any free one. */
+export async function serve(folder: string, port = 0): Promise<Site> {
+  const server = createServer(sirv(folder, { single: true, dev: true })).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}
