@@ -22,7 +22,7 @@ const deviceCurrency =
   ) ??
   'GBP';
 
-let deviceTimeFormat: TimeFormat | undefined;
+let uses24Hours: boolean | undefined;
 
 /** The currency of new parties. */
 export function usePreferredCurrency(): Currency {
@@ -30,8 +30,11 @@ export function usePreferredCurrency(): Currency {
 }
 
 function readDeviceTimeFormat(): TimeFormat {
-  deviceTimeFormat ??= getCalendars()[0].uses24hourClock === false ? '12h' : '24h';
-  return deviceTimeFormat;
+  // Browsers do not give the clock setting, only the locale.
+  uses24Hours ??=
+    getCalendars()[0].uses24hourClock ??
+    !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12;
+  return uses24Hours ? '24h' : '12h';
 }
 
 export function useTimeFormat(): TimeFormat {

@@ -1,5 +1,6 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -15,6 +16,16 @@ export type SpringyProps = Omit<PressableProps, 'style' | 'children' | 'onPress'
   onPress: () => void;
 };
 
+let lastPressed: WeakRef<object> | undefined;
+
+/** Whether this is a double tap's second half, landing on whatever its first half brought up. */
+function isStrayTap(event: GestureResponderEvent): boolean {
+  const stray =
+    'detail' in event && event.detail === 2 && event.currentTarget !== lastPressed?.deref();
+  lastPressed = new WeakRef(event.currentTarget);
+  return stray;
+}
+
 /** A pressable that gives under the finger. The page's style sheet applies Reduce Motion. */
 export function Springy({ style, ...props }: SpringyProps): ReactElement {
   // react-native-web lets Space press buttons only.
@@ -28,6 +39,7 @@ export function Springy({ style, ...props }: SpringyProps): ReactElement {
     <Pressable
       {...props}
       {...{ onKeyDown }}
+      onPress={(event) => isStrayTap(event) || props.onPress()}
       style={(state) => [styles.springy, style, state.pressed && styles.pressed]}
     />
   );
