@@ -1,3 +1,6 @@
-import { buildForTests } from './lib/builds';
+import './generate';
 
-void buildForTests();
+import { buildWeb } from './lib/builds';
+import { TEST_BUILD } from './lib/folders';
+
+void buildWeb(TEST_BUILD, { BUNTING_TEST_BUILD: '1' });

@@ -3,7 +3,7 @@ import { expect, type Page, test as base } from '@playwright/test';
 import { storageWith } from '#test/support/memoryStorage';
 import type { Plan } from '@/domain/plan';
 
-import { TEST_BUILD } from '../../scripts/lib/builds';
+import { TEST_BUILD } from '../../scripts/lib/folders';
 import { serve } from '../../scripts/lib/serve';
 
 export { expect };

@@ -10,6 +10,7 @@ import { startStore, useStored } from '@/data/appStore';
 import { watchPurchases } from '@/data/pro';
 import { DeviceRoot } from '@/native/DeviceRoot';
 import { loadFaces } from '@/native/fonts';
+import { keepForOffline } from '@/native/offline';
 import { type Palette, PaletteContext, paletteFor } from '@/theme/colours';
 
 import { Screens } from './Screens';
@@ -35,6 +36,7 @@ export function Shell(): ReactElement | null {
   useEffect(() => {
     if (!ready) return undefined;
     void SplashScreen.hideAsync();
+    keepForOffline();
     return watchPurchases();
   }, [ready]);
 
