@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { contactsIn } from './contacts';
+import { contactsIn, saysMoreThanContacts } from './contacts';
 
 const linksIn = (note: string) => contactsIn(note).map(({ href }) => href);
 
@@ -36,6 +36,8 @@ test.each([
   ['30/01/2027 07700 900123', '07700900123'],
   ['LS1 4AP 0113 496 0123', '01134960123'],
   ['CA 90210 310-555-0123', '3105550123'],
+  ['Phone 1:07700 900123', '07700900123'],
+  ['£50,07700 900123', '07700900123'],
   ['To order 07700 900123', '07700900123'],
 ])('%s rings %s', (note, number) => {
   expect(linksIn(note)).toEqual([`tel:${number}`]);
@@ -96,4 +98,13 @@ test('any note gives only plain tel: and mailto: links', () => {
     }),
     { numRuns: 1000 },
   );
+});
+
+test.each([
+  ['', false],
+  ['07700 900123 / jo@example.com', false],
+  ['Jo, 07700 900123', true],
+  ['020 7946 0958 x12', true],
+])('whether "%s" says more than its contacts is %s', (note, more) => {
+  expect(saysMoreThanContacts(note)).toBe(more);
 });

@@ -14,10 +14,10 @@ const LOOKALIKES = {
   iban: /\b[A-Z]{2}\d{2}(?: [A-Z\d]{4}){3,7}(?: \d{1,3}\b)?/g,
   date: /(?<![\d+])(?:20\d\d([./-])[01]?\d\1[0-3]?\d|[0-3]?\d([./-])[0-3]?\d\2(?:20\d\d)|(?<!\d )[0-3]?\d [01]?\d 20\d\d)(?!\d)/g,
   shortDate: /(?<!\d[./-]?|\+)(?:[0-3]?\d([./-])[0-3]?\d\1\d\d(?!\1?\d)-?)+/g,
-  time: /\d{1,2}:\d\d|\b(?:\d{1,2}-)?\d{1,2}(?:\.\d\d)? ?[ap]m\b/gi,
+  time: /\b\d{1,2}:\d\d(?!\d)|\b(?:\d{1,2}-)?\d{1,2}(?:\.\d\d)? ?[ap]m\b/gi,
   hours: /(?<!\d[ .-]?|\) ?)[0-2]?\d\.?(?:[03]0|[14]5) ?- ?[0-2]?\d\.?(?:[03]0|[14]5)(?!\d)/g,
   price:
-    /(?:[£$€¥₹₩₦]|\b(?:rs|rp|kr|gbp|usd|eur|inr|jpy)\.?) ?\d+(?:[.,]\d+| \d00\b)*|\b\d+(?:[.,]\d+| \d00)* ?(?:[€円]|(?:kr|gbp|usd|eur|inr|jpy|yen|rupees)\b)(?! ?\d)/gi,
+    /(?:[£$€¥₹₩₦]|\b(?:rs|rp|kr|gbp|usd|eur|inr|jpy)\.?) ?\d+(?:[.,]\d{1,3}\b| \d00\b)*|\b\d+(?:[.,]\d+| \d00)* ?(?:[€円]|(?:kr|gbp|usd|eur|inr|jpy|yen|rupees)\b)(?! ?\d)/gi,
   millions: /(?<!\d[ .-]?|\+|\) ?)[1-9]\d?([ .])\d{3}\1\d00(?![ .-]?\d)/g,
   zipCode: /(?<!\+\d{1,3} (?:\d\d )?|\) ?)\b\d{5}-\d{4}\b/g,
 };
@@ -85,4 +85,10 @@ export function contactsIn(note: string): Contact[] {
   const contacts = sortedBy(found, ({ at }) => at).map(({ contact }) => contact);
   const links = contacts.map(({ href }) => href.toLowerCase());
   return contacts.filter(({ href }, index) => links.indexOf(href.toLowerCase()) === index);
+}
+
+/** Whether a note has words or figures that its contacts' labels leave out. */
+export function saysMoreThanContacts(note: string): boolean {
+  const rest = contactsIn(note).reduce((text, { label }) => text.replace(label, ''), plain(note));
+  return /[^\s,;./|]/.test(rest);
 }
