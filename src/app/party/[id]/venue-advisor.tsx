@@ -1,0 +1,1 @@
+export { VenueAdvisorScreen as default } from '@/features/venue-advisor/VenueAdvisorScreen';
