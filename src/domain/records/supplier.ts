@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { flag, money, note, owned, title } from './fields';
 
 export const SUPPLIER_TYPES = ['venue', 'entertainer', 'baker', 'decor', 'other'] as const;
-export const SUPPLIER_STATUSES = ['enquired', 'booked', 'confirmed', 'cancelled'] as const;
+const SUPPLIER_STATUSES = ['enquired', 'booked', 'confirmed', 'cancelled'] as const;
 
 export const supplierSchema = v.object({
   ...owned,
@@ -18,3 +18,5 @@ export const supplierSchema = v.object({
 });
 
 export type Supplier = v.InferOutput<typeof supplierSchema>;
+export type SupplierType = Supplier['type'];
+export type SupplierStatus = Supplier['status'];

@@ -1,0 +1,1 @@
+export { EntertainerScreen as default } from '@/features/suppliers/EntertainerScreen';
