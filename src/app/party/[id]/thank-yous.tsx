@@ -1,0 +1,1 @@
+export { ThankYousScreen as default } from '@/features/thank-yous/ThankYousScreen';

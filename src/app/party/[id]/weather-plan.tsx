@@ -1,0 +1,1 @@
+export { WeatherPlanScreen as default } from '@/features/weather-plan/WeatherPlanScreen';
