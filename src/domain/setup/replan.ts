@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { planBags } from '@/domain/bags/plan';
 import { planBudget } from '@/domain/budget/plan';
 import { planChecklist } from '@/domain/checklist/plan';
 import { planFood } from '@/domain/food/plan';
@@ -11,7 +12,7 @@ import { planRunSheet } from '@/domain/runSheet/plan';
 import type { SetupAnswers } from './draft';
 
 /** Each is idempotent and keeps the parent's work, so any edit may run them all. */
-const PLANNERS = [planChecklist, planRunSheet, planFood];
+const PLANNERS = [planChecklist, planRunSheet, planFood, planBags];
 
 /** Brings every generated list into line with the party and its chosen ideas. */
 export function replan(plan: Plan, pack: Pack): Plan {

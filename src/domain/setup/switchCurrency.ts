@@ -1,3 +1,4 @@
+import { inCurrency } from '@/domain/bags/cost';
 import { planBudget } from '@/domain/budget/plan';
 import { unallocated } from '@/domain/budget/totals';
 import { atFaceValue, type Currency } from '@/domain/money/currencies';
@@ -19,6 +20,10 @@ export function switchCurrency(plan: Plan, pack: Pack, currency: Currency): Plan
       ...expense,
       amountMinor: convert(expense.amountMinor),
     })),
+    bagItems: plan.bagItems.map((item) => inCurrency(item, plan.party.currency, currency)),
+    shoppingMarks: plan.shoppingMarks.map((mark) =>
+      mark.costMinor ? { ...mark, costMinor: convert(mark.costMinor) } : mark,
+    ),
     suppliers: plan.suppliers.map((supplier) => ({
       ...supplier,
       depositMinor: convert(supplier.depositMinor),
