@@ -1,7 +1,7 @@
+import { folded } from '@/domain/folded';
 import { formatQuantity, packsFor } from '@/domain/ideas/cost';
 import { contentWarnings } from '@/domain/ideas/describe';
 import { countOf, sortedBy, sumOf } from '@/domain/lists';
-import { folded } from '@/domain/folded';
 import type { Pack } from '@/domain/packs/schema';
 import { SHOP_SECTIONS, type ShopSection } from '@/domain/packs/vocabulary';
 import type { Plan } from '@/domain/plan';

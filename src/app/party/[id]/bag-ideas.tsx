@@ -1,0 +1,1 @@
+export { BagIdeasScreen as default } from '@/features/bags/BagIdeasScreen';

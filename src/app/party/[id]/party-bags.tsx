@@ -1,0 +1,1 @@
+export { PartyBagsScreen as default } from '@/features/bags/PartyBagsScreen';

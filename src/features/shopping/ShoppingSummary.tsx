@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { useDesk } from '@/blocks/party/context';
+import { Callout } from '@/components/Callout';
+import { Meter } from '@/components/Meter';
+import { Summary } from '@/components/Summary';
+import { Text } from '@/components/Text';
+import type { Tally } from '@/domain/shopping/list';
+
+type Props = {
+  tally: Tally;
+  /** What is left in the budget. Negative when the party is over it. */
+  left: number;
+};
+
+export function ShoppingSummary({ tally, left }: Props): ReactElement {
+  const {
+    formats: { money },
+    readOnly,
+  } = useDesk();
+  const { count, bought, totalMinor, toBuyMinor } = tally;
+
+  return (
+    <>
+      <Summary
+        art={bought === count ? '1f389' : '1f6d2'}
+        figures={[
+          { label: 'Estimated total', value: money(totalMinor) },
+          left < 0
+            ? { label: 'Over budget by', value: money(-left), tone: 'danger' }
+            : { label: 'Left to spend', value: money(left) },
+        ]}
+      >
+        <Meter label="Bought" value={bought} max={count} />
+        <Text variant="small" tone="soft">
+          {bought === count
+            ? 'You have everything on the list'
+            : `${bought} of ${count} bought · ${money(toBuyMinor)} still to buy`}
+        </Text>
+      </Summary>
+      {!readOnly && left >= 0 && toBuyMinor > left && (
+        <Callout
+          tone="caution"
+          message={`The rest costs ${money(toBuyMinor - left)} more than the budget has left. Tap anything that you already have at home.`}
+        />
+      )}
+    </>
+  );
+}
