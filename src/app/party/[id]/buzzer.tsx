@@ -1,0 +1,1 @@
+export { BuzzerScreen as default } from '@/features/buzzer/BuzzerScreen';
