@@ -72,5 +72,5 @@ export function TeamRow({ team, art, round, leads, onEdit }: Props): ReactElemen
 const styles = StyleSheet.create({
   score: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
   crown: { position: 'absolute', top: -14, alignSelf: 'center' },
-  total: { minWidth: size.touch },
+  total: { minWidth: size.touch, paddingHorizontal: space.xs },
 });

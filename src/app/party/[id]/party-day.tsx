@@ -1,0 +1,1 @@
+export { PartyDayScreen as default } from '@/features/party-day/PartyDayScreen';
