@@ -1,9 +1,27 @@
 import { notify } from '@/components/overlays/notices';
 import { ask } from '@/components/overlays/questions';
+import { fileNamesIn } from '@/domain/keepsakes/photos';
+import { deleteRecord } from '@/domain/plan';
+import type { Photo } from '@/domain/records/keepsakes';
 import type { Party } from '@/domain/records/party';
+import { listPhotoFiles, removePhotoFiles } from '@/native/photoFiles';
 
 import { store } from './appStore';
-import { removePlan } from './edits';
+import { editPlan, removePlan } from './edits';
+import { discardFilesOnceSaved } from './photos/removal';
+
+/** Asks first. Resolves to whether the photo is gone. */
+export async function deletePhoto({ id, partyId, localUri }: Photo): Promise<boolean> {
+  const sure = await ask({
+    title: 'Delete this photo?',
+    message: 'It goes from this party for good. The original in your own library is not touched.',
+    confirm: 'Delete',
+    destructive: true,
+  });
+  if (!sure || !editPlan(partyId, (plan) => deleteRecord(plan, 'photos', id))) return false;
+  discardFilesOnceSaved([localUri]);
+  return true;
+}
 
 /** Asks first. Resolves to whether the party is gone. */
 export async function deleteParty(party: Party): Promise<boolean> {
@@ -13,7 +31,10 @@ export async function deleteParty(party: Party): Promise<boolean> {
     confirm: 'Delete',
     destructive: true,
   });
-  return sure && removePlan(party.id);
+  const plan = store.state.getState().plans.get(party.id);
+  if (!sure || !removePlan(party.id)) return false;
+  if (plan) discardFilesOnceSaved(fileNamesIn([plan]));
+  return true;
 }
 
 /** Asks first. Resolves to whether everything is gone. */
@@ -26,10 +47,13 @@ export async function deleteAllData(): Promise<boolean> {
     destructive: true,
   });
   if (!sure) return false;
+  const files = fileNamesIn(store.state.getState().plans.values());
   try {
     await store.erase();
+    await removePhotoFiles(await listPhotoFiles());
     return true;
   } catch {
+    discardFilesOnceSaved(files);
     notify('Some data could not be deleted. Please try again.', { problem: true });
     return false;
   }
