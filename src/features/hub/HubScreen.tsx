@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BackButton } from '@/blocks/BackButton';
+import { LastTimeNote } from '@/blocks/keepsakes/LastTimeNote';
 import { useDesk, usePlan } from '@/blocks/party/context';
 import { Countdown } from '@/blocks/party/Countdown';
 import { Dock } from '@/blocks/party/Dock';
@@ -21,6 +22,7 @@ import { TOOL_GROUPS, toolOfTask } from '@/domain/tools/tools';
 import { dotted } from '@/domain/words';
 import { useFromClock, useToday } from '@/native/clock';
 
+import { ArchivedNotice } from './ArchivedNotice';
 import { ToolTiles } from './ToolTiles';
 
 export function HubScreen(): ReactElement {
@@ -32,11 +34,15 @@ export function HubScreen(): ReactElement {
   const drawn = useGradually(TOOL_GROUPS.length, 2);
   const [lead, , companion] = artOf(party);
   const next = nextTask(plan);
+  const hours = timeRange(party, formats.time);
+  const when = readOnly
+    ? [formatDay(party.date, 'withYear'), hours]
+    : [dotted(formatDay(party.date), hours)];
 
   return (
     <Screen
       title={partyTitle(party)}
-      leading={<BackButton />}
+      leading={<BackButton parent={readOnly ? '/archive' : '/'} />}
       actions={
         !readOnly && (
           <RoundButton
@@ -47,18 +53,8 @@ export function HubScreen(): ReactElement {
         )
       }
       hero={
-        <Hero
-          title={partyTitle(party)}
-          lines={[
-            dotted(
-              formatDay(party.date, readOnly ? 'withYear' : 'short'),
-              timeRange(party, formats.time),
-            ),
-            venueLine(party),
-          ]}
-          art={[lead, companion]}
-        >
-          {!readOnly && <Countdown party={party} />}
+        <Hero title={partyTitle(party)} lines={[...when, venueLine(party)]} art={[lead, companion]}>
+          {readOnly ? <ArchivedNotice partyId={party.id} /> : <Countdown party={party} />}
           {!readOnly && onTheDay && (
             <Button label="Start Party day mode" onPress={() => open('party-day')} />
           )}
@@ -80,6 +76,7 @@ export function HubScreen(): ReactElement {
           <CatchUpOffer today={today} />
         </Section>
       )}
+      <LastTimeNote note={party.lastTimeNote} />
       {TOOL_GROUPS.slice(0, drawn).map((group) => (
         <ToolTiles key={group} group={group} today={today} />
       ))}

@@ -1,0 +1,1 @@
+export { ReflectScreen as default } from '@/features/reflect/ReflectScreen';

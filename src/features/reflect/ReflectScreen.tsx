@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ThoughtsKept } from '@/blocks/keepsakes/ThoughtsKept';
+import { openFromHome } from '@/blocks/openFromHome';
+import { useDesk, usePlan } from '@/blocks/party/context';
+import { ToolFrame } from '@/blocks/party/ToolFrame';
+import { useLeaveGuard } from '@/blocks/useLeaveGuard';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/form/TextField';
+import { ask, askToDiscard } from '@/components/overlays/questions';
+import { Footnote } from '@/components/Section';
+import { formatDay } from '@/domain/calendar';
+import { archive, archiveWarning } from '@/domain/keepsakes/archive';
+import {
+  reflect,
+  reflectionOf,
+  THOUGHT_LABELS,
+  THOUGHT_NAMES,
+} from '@/domain/keepsakes/reflection';
+import { partyTitle } from '@/domain/party/describe';
+import { dotted } from '@/domain/words';
+
+import { Figures } from './Figures';
+import { RatingCard } from './RatingCard';
+import { useThoughts } from './useThoughts';
+
+const PROMPTS = {
+  worked: 'The game they asked for twice, the food that went first…',
+  changeNext: 'What you would skip, buy less of or start sooner…',
+};
+
+export function ReflectScreen(): ReactElement {
+  const plan = usePlan();
+  const { party } = plan;
+  const { edit, readOnly } = useDesk();
+  const reflection = reflectionOf(plan);
+  const form = useThoughts(reflection);
+  const { leave } = useLeaveGuard(form.unsaved, askToDiscard);
+
+  async function saveToArchive(): Promise<void> {
+    const thoughts = form.check();
+    if (!thoughts) return;
+    const sure = await ask({
+      title: `Archive ${party.childName}'s party?`,
+      message: archiveWarning(plan, new Date()),
+      confirm: 'Save to archive',
+    });
+    if (sure && edit((current) => archive(reflect(current, thoughts))))
+      leave(() => openFromHome('/archive'));
+  }
+
+  return (
+    <ToolFrame
+      tool="reflect"
+      subtitle={dotted(partyTitle(party), formatDay(party.date))}
+      footer={
+        !readOnly && <Button icon="archive" label="Save to archive" onPress={saveToArchive} />
+      }
+    >
+      <RatingCard party={party} rating={reflection.rating} />
+      {readOnly ? (
+        <ThoughtsKept thoughts={reflection} />
+      ) : (
+        <>
+          <Card>
+            {THOUGHT_NAMES.map((name) => (
+              <TextField
+                key={name}
+                multiline
+                label={THOUGHT_LABELS[name]}
+                placeholder={PROMPTS[name]}
+                style={styles.note}
+                {...form.field(name)}
+              />
+            ))}
+          </Card>
+          <Footnote>Saved as you type, and kept for when you plan the next one.</Footnote>
+        </>
+      )}
+      <Figures />
+    </ToolFrame>
+  );
+}
+
+/** A phone's field grows with its text by itself, and a browser's has to be told to. */
+const GROWING = { fieldSizing: 'content' };
+
+const styles = StyleSheet.create({ note: { ...GROWING, minHeight: 80 } });
