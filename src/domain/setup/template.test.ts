@@ -111,7 +111,7 @@ test('estimates stay as they were, unless the budget changes', () => {
   expect(unallocated(richer)).toBe(0);
 });
 
-test('bag items come over whole', () => {
+test('bag items come over whole, though the age and the budget change', () => {
   const own = v.parse(bagItemSchema, {
     id: 'own',
     partyId: 'mia',
@@ -121,7 +121,9 @@ test('bag items come over whole', () => {
     userEdited: true,
   });
   const bagItems = [...lastYear.bagItems, own];
-  expect(reuse({ ...lastYear, bagItems }, { childAge: 5 }).bagItems).toEqual(moved(bagItems));
+  expect(reuse({ ...lastYear, bagItems }, { budgetTotal: 40000 }).bagItems).toMatchObject(
+    moved(bagItems.map(({ plannedFor, ...item }) => ({ ...item, adopted: true }))),
+  );
 });
 
 test("food lines keep the parent's amounts", () => {

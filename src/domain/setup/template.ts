@@ -60,7 +60,8 @@ export function planFromTemplate(earlier: Plan, party: Party, pack: Pack): Plan 
     runSteps: moved(earlier.runSteps),
     guests: moved(earlier.guests).map(uninvited),
     categories: moved(earlier.categories),
-    bagItems: moved(earlier.bagItems),
+    // Unless it is adopted, a bag is suggested afresh for the new age.
+    bagItems: moved(earlier.bagItems).map((item) => ({ ...item, adopted: true })),
     foodLines: moved(earlier.foodLines),
     suppliers: moved(earlier.suppliers).map(unbooked),
     selections: moved(earlier.selections)
