@@ -1,7 +1,7 @@
 import { chosenFrom } from '@/domain/ideas/choices';
 import { type Amount, amountsFor } from '@/domain/ideas/cost';
 import { forStyle } from '@/domain/ideas/suitability';
-import type { Pack } from '@/domain/packs/schema';
+import type { Food, Pack } from '@/domain/packs/schema';
 import type { Plan } from '@/domain/plan';
 import type { FoodLine } from '@/domain/records/foodLine';
 import { generatedFrom, regenerate } from '@/domain/regenerate';
@@ -49,13 +49,21 @@ export function planFood(plan: Plan, pack: Pack): Plan {
   };
 }
 
+export function isFoodSource(source: string): boolean {
+  return source.startsWith(SOURCE);
+}
+
+export function ideaOfLine(pack: Pack, line: FoodLine): Food | undefined {
+  return pack.foods.find(({ id }) => id === line.ideaId);
+}
+
 export function stapleOf(line: FoodLine): Staple | undefined {
   return STAPLES[line.source?.slice(SOURCE.length) ?? ''];
 }
 
 /** The supplies that a line's quantity takes. A line that the parent wrote has none. */
 export function lineAmounts(plan: Plan, pack: Pack, line: FoodLine): Amount[] {
-  const idea = pack.foods.find(({ id }) => id === line.ideaId);
+  const idea = ideaOfLine(pack, line);
   if (idea) return amountsFor(plan, pack, idea);
   return Object.entries(stapleOf(line)?.supplies ?? {}).flatMap(([id, each]) => {
     const supply = pack.supplies.get(id);

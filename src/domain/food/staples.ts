@@ -6,6 +6,8 @@ import type { Party } from '@/domain/records/party';
 export type Staple = {
   name: string;
   art: string;
+  /** What one unit is, or how to serve it. */
+  serving: string;
   /** The amount for a child of 7 to 9, or for an adult. */
   each: number;
   unit: string;
@@ -25,6 +27,7 @@ export const STAPLES: Record<string, Staple> = {
   sandwiches: {
     name: 'Sandwiches',
     art: '1f96a',
+    serving: 'Each is one slice of bread, folded over cheese.',
     each: 2,
     unit: 'sandwich',
     supplies: SANDWICH,
@@ -33,6 +36,7 @@ export const STAPLES: Record<string, Staple> = {
   pizza: {
     name: 'Pizza',
     art: '1f355',
+    serving: 'A slice is an eighth of a pizza.',
     each: 1,
     unit: 'slice',
     supplies: { pizza: 1 },
@@ -42,6 +46,7 @@ export const STAPLES: Record<string, Staple> = {
   crisps: {
     name: 'Crisps',
     art: '1f954',
+    serving: 'A handful is about 15 g.',
     each: 15,
     unit: 'g',
     supplies: { crisps: 1 },
@@ -51,6 +56,7 @@ export const STAPLES: Record<string, Staple> = {
   breadsticks: {
     name: 'Breadsticks',
     art: '1f956',
+    serving: 'Easier than crisps for the youngest children.',
     each: 2,
     unit: 'stick',
     supplies: { breadsticks: 1 },
@@ -60,6 +66,7 @@ export const STAPLES: Record<string, Staple> = {
   vegetables: {
     name: 'Cucumber sticks',
     art: '1f952',
+    serving: 'Cut into thin sticks. Four weigh about 40 g.',
     each: 40,
     unit: 'g',
     supplies: { cucumber: 1 },
@@ -68,6 +75,7 @@ export const STAPLES: Record<string, Staple> = {
   fruit: {
     name: 'Satsumas',
     art: '1f34a',
+    serving: 'Peeled and split into segments, with any pips out.',
     each: 0.5,
     unit: 'satsuma',
     supplies: { satsumas: 1 },
@@ -76,6 +84,7 @@ export const STAPLES: Record<string, Staple> = {
   biscuits: {
     name: 'Biscuits',
     art: '1f36a',
+    serving: 'Keep them back until the savoury food has gone.',
     each: 2,
     unit: 'biscuit',
     supplies: { 'plain-biscuits': 1 },
@@ -85,6 +94,7 @@ export const STAPLES: Record<string, Staple> = {
   squash: {
     name: 'Squash',
     art: '1f964',
+    serving: 'A cup is about 180 ml, once diluted.',
     each: 2,
     unit: 'cup',
     supplies: { squash: 30 },
@@ -93,6 +103,7 @@ export const STAPLES: Record<string, Staple> = {
   cereal: {
     name: 'Cereal and milk',
     art: '1f963',
+    serving: 'A bowl is 30 g of cereal and 125 ml of milk.',
     each: 1,
     unit: 'bowl',
     supplies: { cereal: 30, milk: 125 },
@@ -101,6 +112,7 @@ export const STAPLES: Record<string, Staple> = {
   croissants: {
     name: 'Croissants and jam',
     art: '1f950',
+    serving: 'Warmed, with a spoonful of jam each.',
     each: 1,
     unit: 'croissant',
     supplies: { croissants: 1, jam: 15 },
@@ -109,6 +121,7 @@ export const STAPLES: Record<string, Staple> = {
   juice: {
     name: 'Orange juice',
     art: '1f9c3',
+    serving: 'A cup is 150 ml.',
     each: 1,
     unit: 'cup',
     supplies: { 'orange-juice': 150 },
@@ -117,6 +130,7 @@ export const STAPLES: Record<string, Staple> = {
   'adult-food': {
     name: 'Sausage rolls for adults',
     art: '1f95f',
+    serving: 'Party size, easy to eat standing up.',
     each: 2,
     unit: 'roll',
     supplies: { 'sausage-rolls': 1 },
@@ -125,6 +139,7 @@ export const STAPLES: Record<string, Staple> = {
   'adult-drinks': {
     name: 'Tea for adults',
     art: '2615',
+    serving: 'With milk. Keep hot drinks out of children’s reach.',
     each: 1.5,
     unit: 'cup',
     supplies: { 'tea-bags': 1, milk: 30 },

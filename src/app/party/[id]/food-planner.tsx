@@ -1,0 +1,1 @@
+export { FoodPlannerScreen as default } from '@/features/food-planner/FoodPlannerScreen';

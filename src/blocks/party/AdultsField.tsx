@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { CountField } from '@/components/form/StepperField';
+import { LIMITS } from '@/domain/limits';
+import { changeParty } from '@/domain/setup/replan';
+
+import { useDesk, usePack, usePlan } from './context';
+
+/** Changes the party's number of adults from a tool that caters for them. */
+export function AdultsField({ hint }: { hint: string }): ReactElement {
+  const { party } = usePlan();
+  const pack = usePack();
+  const { edit } = useDesk();
+
+  return (
+    <CountField
+      label="Adults"
+      hint={hint}
+      min={0}
+      max={LIMITS.adults}
+      value={party.adults}
+      onChange={(adults) => edit((plan) => changeParty(plan, pack, { adults }))}
+    />
+  );
+}
