@@ -1,0 +1,1 @@
+export { CakeScreen as default } from '@/features/cake/CakeScreen';
