@@ -1,0 +1,1 @@
+export { AllergyScreen as default } from '@/features/allergy-sheet/AllergyScreen';
