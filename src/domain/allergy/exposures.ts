@@ -1,3 +1,4 @@
+import { fillerOf } from '@/domain/bags/items';
 import type { Contents } from '@/domain/dietary/match';
 import { isKnownDish, lineArt, lineContents } from '@/domain/food/menu';
 import type { Idea } from '@/domain/ideas/idea';
@@ -35,10 +36,12 @@ function onTheRunSheet(plan: Plan, pack: Pack): Exposure[] {
 }
 
 function inTheBags(plan: Plan, pack: Pack): Exposure[] {
-  return plan.bagItems.map(({ name }) => {
-    const filler = pack.bagItems.find(({ title }) => title === name);
-    return { name, art: filler?.art ?? '1f381', contents: filler ?? {}, known: Boolean(filler) };
-  });
+  return plan.bagItems.map((item) => ({
+    name: item.name,
+    art: item.art,
+    contents: item,
+    known: fillerOf(pack, item)?.title === item.name,
+  }));
 }
 
 /** Everything in the plan that can carry an allergen, by where a child meets it. */

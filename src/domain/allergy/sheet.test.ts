@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { aGuest, PACK_IDS, packOf } from '#test/support/builders';
@@ -9,6 +10,7 @@ import { allIdeasOn } from '@/domain/ideas/shelves';
 import { contentsOf } from '@/domain/ideas/supplies';
 import { ALLERGENS } from '@/domain/packs/vocabulary';
 import { patchRecord, type Plan } from '@/domain/plan';
+import { bagItemSchema } from '@/domain/records/bagItem';
 import type { Guest } from '@/domain/records/guest';
 import { replan } from '@/domain/setup/replan';
 
@@ -94,6 +96,31 @@ test("checks the run sheet's craft though nobody chose it", () => {
   const floury = { ...pack, crafts: [{ ...pack.crafts[0], supplies }] };
   expect(checksAt(entryOf(aPlan(), eater('Dev', 'coeliac'), floury), 'Crafts and games')).toEqual([
     'Dinosaur fossil craft: Gluten',
+  ]);
+});
+
+test('checks the bags, apart from an item that the parent wrote or renamed', () => {
+  const bagItems = [
+    { name: 'Jelly dinosaurs', source: 'bag:dinosaurs-jelly-dinosaurs', exclusions: ['gelatine'] },
+    { name: 'Fudge', source: 'bag:dinosaurs-stickers' },
+    { name: 'Flapjack' },
+  ].map((item) =>
+    v.parse(bagItemSchema, {
+      ...item,
+      id: item.name,
+      partyId: 'mia',
+      qtyPerBag: 1,
+      unitCostMinor: 20,
+    }),
+  );
+  const plan = { ...aBusyPlan(), bagItems };
+
+  expect(checksAt(entryOf(plan, eater('Ava', 'veggie')), 'In the party bags')).toEqual([
+    'Jelly dinosaurs: Not vegetarian',
+  ]);
+  expect(allergySheet(plan, pack).notChecked.map(({ name }) => name)).toEqual([
+    'Fudge',
+    'Flapjack',
   ]);
 });
 
