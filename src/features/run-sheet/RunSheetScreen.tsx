@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { IdeaSheet } from '@/blocks/ideas/IdeaSheet';
 import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
+import { PrintButton } from '@/blocks/print/PrintButton';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
@@ -10,6 +11,7 @@ import { Section } from '@/components/Section';
 import { formatDay } from '@/domain/calendar';
 import { childrenToCheck } from '@/domain/guests/headcount';
 import { timeAt } from '@/domain/party/describe';
+import { runSheetPrintout } from '@/domain/print/runSheet';
 import type { RunStep } from '@/domain/records/runStep';
 import { driftMessage, ideaOfStep, stagedSteps } from '@/domain/runSheet/describe';
 import { refitRunSheet } from '@/domain/runSheet/edit';
@@ -56,6 +58,7 @@ export function RunSheetScreen(): ReactElement {
     <ToolFrame
       tool="run-sheet"
       subtitle={`${formatDay(party.date)} · ${first} to pickup at ${pickup}`}
+      actions={<PrintButton build={() => runSheetPrintout(plan, formats.time)} />}
       pinned={
         drift &&
         !readOnly && (

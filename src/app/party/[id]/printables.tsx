@@ -1,0 +1,1 @@
+export { PrintablesScreen as default } from '@/features/printables/PrintablesScreen';
