@@ -23,6 +23,9 @@
       #root {
         display: flex;
       }
+      svg {
+        flex-shrink: 0;
+      }
       @media (prefers-reduced-motion: reduce) {
         * {
           transition: none !important;

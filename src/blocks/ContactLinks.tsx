@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { notify } from '@/components/overlays/notices';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { TagButton } from '@/components/Tag';
 import { type Contact, contactsIn } from '@/domain/contacts';
 import { openContactApp } from '@/native/contactApp';
-import { corner, size, space } from '@/theme/metrics';
-import { paintedStyles } from '@/theme/paintedStyles';
+import { space } from '@/theme/metrics';
 
 import { copyText } from './copyText';
 
@@ -37,49 +34,24 @@ async function reach({ kind, label, href }: Contact): Promise<void> {
 
 /** A button for each phone number and email address in a note. Keep it outside any pressable. */
 export function ContactLinks({ note }: { note: string }): ReactElement | null {
-  const styles = useStyles();
   const contacts = contactsIn(note);
   if (contacts.length === 0) return null;
 
   return (
     <View style={styles.links}>
       {contacts.map((contact) => (
-        <Tap
+        <TagButton
           key={contact.href}
-          aria-label={`${KINDS[contact.kind].verb} ${contact.label}`}
+          icon={KINDS[contact.kind].icon}
+          label={contact.label}
+          name={`${KINDS[contact.kind].verb} ${contact.label}`}
           onPress={() => reach(contact)}
-          style={styles.target}
-        >
-          <View style={styles.pill}>
-            <View>
-              <Icon name={KINDS[contact.kind].icon} size={16} tone="accent" />
-            </View>
-            <Text variant="smallStrong" tone="accent" style={styles.label}>
-              {contact.label}
-            </Text>
-          </View>
-        </Tap>
+        />
       ))}
     </View>
   );
 }
 
-const useStyles = paintedStyles((colours) => ({
+const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: {
-    maxWidth: '100%',
-    minHeight: size.touch,
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-  },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    padding: space.sm,
-    borderRadius: corner.control,
-    backgroundColor: colours.wash,
-  },
-  // An email address has no spaces, so it must be free to break anywhere.
-  label: { flexShrink: 1, minWidth: 0 },
-}));
+});

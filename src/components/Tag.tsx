@@ -34,9 +34,10 @@ export function TagButton({
   onPress,
   ...look
 }: TagLook & { name?: string; onPress: () => void }): ReactElement {
+  const styles = useStyles();
   return (
-    <Tap aria-label={name} onPress={onPress} style={useStyles().target}>
-      <View>
+    <Tap aria-label={name} onPress={onPress} style={styles.target}>
+      <View style={styles.label}>
         <Tag {...look} />
       </View>
     </Tap>
@@ -66,9 +67,11 @@ const useStyles = paintedStyles((colours) => ({
   onWash: { backgroundColor: `${colours.card}A6` },
   target: {
     minWidth: size.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
     minHeight: size.touch,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
   },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
 }));

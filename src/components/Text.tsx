@@ -41,8 +41,11 @@ export function Text({
   );
 }
 
+// Without a least width of 0, a browser never breaks a long word that stands in a row.
 const variants = StyleSheet.create(
-  Object.fromEntries(Object.entries(LETTERING).map(([name, { style }]) => [name, style])),
+  Object.fromEntries(
+    Object.entries(LETTERING).map(([name, { style }]) => [name, { ...style, minWidth: 0 }]),
+  ),
 );
 
 const useTones = paintedStyles((colours) => ({

@@ -45,6 +45,9 @@ export function TextField({ hint, error, stacked, style, ...input }: TextFieldPr
   );
 }
 
+/** A phone's field grows with its text by itself, and a browser's has to be told to. */
+const GROWING = { fieldSizing: 'content' };
+
 const useStyles = paintedStyles((colours) => ({
   input: {
     fontFamily: LETTERING.body.style.fontFamily,
@@ -58,6 +61,6 @@ const useStyles = paintedStyles((colours) => ({
     color: colours.ink,
     outlineColor: colours.accent,
   },
-  multiline: { minHeight: 72, paddingVertical: space.sm, textAlignVertical: 'top' },
+  multiline: { ...GROWING, minHeight: 72, paddingVertical: space.sm, textAlignVertical: 'top' },
   beside: { flex: 1.3, textAlign: 'right' },
 }));

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ThoughtsKept } from '@/blocks/keepsakes/ThoughtsKept';
 import { openFromHome } from '@/blocks/openFromHome';
@@ -71,7 +70,6 @@ export function ReflectScreen(): ReactElement {
                 multiline
                 label={THOUGHT_LABELS[name]}
                 placeholder={PROMPTS[name]}
-                style={styles.note}
                 {...form.field(name)}
               />
             ))}
@@ -83,8 +81,3 @@ export function ReflectScreen(): ReactElement {
     </ToolFrame>
   );
 }
-
-/** A phone's field grows with its text by itself, and a browser's has to be told to. */
-const GROWING = { fieldSizing: 'content' };
-
-const styles = StyleSheet.create({ note: { ...GROWING, minHeight: 80 } });
