@@ -1,10 +1,8 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
 
-import { goBack, hubRoute, toolRoute } from '@/blocks/routes';
+import { hubRoute, toolRoute } from '@/blocks/routes';
 import { useLeaveGuard } from '@/blocks/useLeaveGuard';
 import { ask } from '@/components/overlays/questions';
-import { onBackKey } from '@/native/backKey';
 
 function askToLeave(): Promise<boolean> {
   return ask({
@@ -17,10 +15,6 @@ function askToLeave(): Promise<boolean> {
 
 /** The ways out of the mode. All but going on to Reflect ask first. */
 export function useExit(partyId: string): { close: () => void; reflect: () => void } {
-  const { leave } = useLeaveGuard(true, askToLeave);
-  const close = useCallback(() => goBack(hubRoute(partyId)), [partyId]);
-  // The guard hears nothing of a browser's Back, nor of Android's when no screen lies beneath.
-  useFocusEffect(useCallback(() => onBackKey(close), [close]));
-
+  const { close, leave } = useLeaveGuard(true, askToLeave, hubRoute(partyId));
   return { close, reflect: () => leave(() => router.replace(toolRoute(partyId, 'reflect'))) };
 }

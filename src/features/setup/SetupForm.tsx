@@ -1,7 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { goBack } from '@/blocks/routes';
 import { type Leave, useLeaveGuard } from '@/blocks/useLeaveGuard';
 import { Button, RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -56,7 +55,7 @@ export function SetupForm({
 }: Props): ReactElement {
   const form = useForm(start);
   const proUnlocked = useProUnlocked();
-  const { leave, hasLeft } = useLeaveGuard(form.changed, askToDiscard);
+  const { close, leave, hasLeft } = useLeaveGuard(form.changed, askToDiscard, parent);
   const theme = THEMES.find(({ id }) => id === form.draft.themeId);
   const isLocked = ({ id, isPro }: Theme): boolean => isPro && !proUnlocked && id !== ownedThemeId;
 
@@ -76,7 +75,7 @@ export function SetupForm({
       <Screen
         compact
         title={title}
-        leading={<RoundButton icon="close" label="Close" onPress={() => goBack(parent)} />}
+        leading={<RoundButton icon="close" label="Close" onPress={close} />}
         footer={<Button label={saveLabel} onPress={save} />}
       >
         {children}
