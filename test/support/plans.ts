@@ -49,7 +49,7 @@ export function aBusyPlan(changes: Partial<Party> = {}): Plan {
   return replan(
     {
       ...Object.entries(choices).reduce(
-        (next, [tool, idea]) => setMark(next, tool, idea.id, true),
+        (next, [tool, idea]) => setMark(next, tool, idea!.id, true),
         plan,
       ),
       tasks: plan.tasks.map((task, index) => ({
