@@ -7,14 +7,20 @@ import { changeParty } from '@/domain/setup/replan';
 import { useDesk, usePack, usePlan } from './context';
 
 /** Changes the party's number of adults from a tool that caters for them. */
-export function AdultsField({ hint }: { hint: string }): ReactElement {
+export function AdultsField({
+  label = 'Adults',
+  hint,
+}: {
+  label?: string;
+  hint: string;
+}): ReactElement {
   const { party } = usePlan();
   const pack = usePack();
   const { edit } = useDesk();
 
   return (
     <CountField
-      label="Adults"
+      label={label}
       hint={hint}
       min={0}
       max={LIMITS.adults}

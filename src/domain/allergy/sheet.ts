@@ -1,6 +1,6 @@
 import { dietaryFlag, dietaryNote } from '@/domain/dietary/guest';
 import { NEED_LABELS } from '@/domain/dietary/labels';
-import { dietaryWarnings } from '@/domain/dietary/match';
+import { namesByCause } from '@/domain/dietary/match';
 import { readDietary } from '@/domain/dietary/read';
 import { byName, childrenToCheck } from '@/domain/guests/headcount';
 import { chosenOn } from '@/domain/ideas/shelves';
@@ -13,7 +13,7 @@ import { capitalised, counted, listed } from '@/domain/words';
 import { type Exposure, exposuresOf } from './exposures';
 
 export const LABEL_ADVICE =
-  'This goes by what things usually contain. Read every label, and ask the child’s parent if in doubt.';
+  "This goes by what things usually contain. Read every label, and ask the child's parent if in doubt.";
 
 const OPEN_REPLIES: Partial<Record<Rsvp, string>> = { pending: 'No reply yet', maybe: 'May come' };
 
@@ -44,7 +44,7 @@ export type AllergySheet = {
 
 /** The causes in the words that the other screens' warnings use: "Gluten, not vegan". */
 function causeOf(guest: Guest, { contents }: Exposure): string {
-  const causes = dietaryWarnings([guest], contents).map((warning) => warning.split(':')[0]);
+  const causes = [...namesByCause([guest], contents).keys()];
   return capitalised(causes.join(', ').toLowerCase());
 }
 

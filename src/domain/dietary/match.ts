@@ -46,11 +46,10 @@ export function clashingNeeds(guest: Pick<Guest, 'needs'>, contents: Contents): 
   );
 }
 
-/** One line a cause, for all but the guests who said no: "Gluten: check for Dev". */
-export function dietaryWarnings(
-  guests: readonly Pick<Guest, 'childName' | 'needs' | 'rsvp'>[],
-  contents: Contents,
-): string[] {
+type Eaters = readonly Pick<Guest, 'childName' | 'needs' | 'rsvp'>[];
+
+/** Who to check for, by cause, among all but the guests who said no. */
+export function namesByCause(guests: Eaters, contents: Contents): Map<string, string> {
   const clashes = guests
     .filter((guest) => guest.rsvp !== 'no' && guest.needs.length > 0)
     .map((guest) => ({ name: guest.childName, needs: clashingNeeds(guest, contents) }));
@@ -58,9 +57,17 @@ export function dietaryWarnings(
     listed(clashes.filter(({ needs }) => needs.includes(need)).map(({ name }) => name));
   const nutsAgree = namesFor('peanuts') === namesFor('tree-nuts');
 
-  const lines = DIETARY_NEEDS.filter(namesFor).map((need) => {
-    const cause = nutsAgree && NUTS.includes(need) ? 'Nuts' : ruleFor(need).cause;
-    return `${cause}: check for ${namesFor(need)}`;
-  });
-  return [...new Set(lines)];
+  return new Map(
+    DIETARY_NEEDS.filter(namesFor).map((need) => {
+      const cause = nutsAgree && NUTS.includes(need) ? 'Nuts' : ruleFor(need).cause;
+      return [cause, namesFor(need)];
+    }),
+  );
+}
+
+/** One line a cause: "Gluten: check for Dev". */
+export function dietaryWarnings(guests: Eaters, contents: Contents): string[] {
+  return [...namesByCause(guests, contents)].map(
+    ([cause, names]) => `${cause}: check for ${names}`,
+  );
 }

@@ -139,7 +139,7 @@ export const STAPLES: Record<string, Staple> = {
   'adult-drinks': {
     name: 'Tea for adults',
     art: '2615',
-    serving: 'With milk. Keep hot drinks out of children’s reach.',
+    serving: "With milk. Keep hot drinks out of children's reach.",
     each: 1.5,
     unit: 'cup',
     supplies: { 'tea-bags': 1, milk: 30 },

@@ -84,7 +84,7 @@ export function readMoney(typed: string, style: MoneyStyle): Reading<number> {
     .replace(/(rs|kr|fr|dhs?)\./i, '$1 ');
   if (!text) return refuse('Enter an amount');
   if (/^\D*-\D*\d|\d ?-$|^\(.*\d.*\)$/.test(text)) {
-    return refuse('An amount can’t be negative. Enter 0 or more.');
+    return refuse("An amount can't be negative. Enter 0 or more.");
   }
 
   const [, before, digits, after] =

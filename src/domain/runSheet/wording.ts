@@ -59,7 +59,7 @@ function arrival(scene: Scene): Wording {
   const { party, isFree } = scene;
   if (isFree) return freeTime(scene, 'Guests arrive');
   const greet = (notes: string): Wording => say('Guests arrive', '1f44b', notes);
-  if (isOvernight(party)) return greet('Pick beds and check parents’ numbers');
+  if (isOvernight(party)) return greet("Pick beds and check parents' numbers");
   if (party.venueType === 'outdoor') return greet('Show everyone how far they can go');
   if (isToddlerParty(party)) return greet('Toys out while everyone settles');
   return greet(isOlderParty(party) ? 'Music on and drinks out' : 'Placemats to colour');

@@ -7,6 +7,8 @@ import { countOf } from '@/domain/lists';
 import { capacityWarning } from '@/domain/party/capacity';
 import type { Plan } from '@/domain/plan';
 import { runSheetDrift } from '@/domain/runSheet/edit';
+import { owedTo } from '@/domain/suppliers/deposit';
+import { supervisionOf } from '@/domain/venue/supervision';
 import { counted } from '@/domain/words';
 
 import type { ToolId } from './tools';
@@ -22,12 +24,9 @@ function beforeTheDay(plan: Plan): Concern[] {
   const waiting = withReply(guests, 'pending').length;
   const dietary = childrenToCheck(guests).length;
   const listed = suggestedGuestCount(plan);
+  const { short } = supervisionOf(party);
   const drift = runSheetDrift(plan);
-  const unpaid = countOf(
-    plan.suppliers,
-    (supplier) =>
-      supplier.status !== 'cancelled' && supplier.depositMinor > 0 && !supplier.depositPaid,
-  );
+  const unpaid = countOf(plan.suppliers, owedTo);
 
   return [
     ...when(guests.length === 0, { tool: 'guests', message: 'No one is on the guest list yet' }),
@@ -54,6 +53,10 @@ function beforeTheDay(plan: Plan): Concern[] {
     ...when(party.venueType === 'outdoor' && !party.backupVenue, {
       tool: 'weather-plan',
       message: 'There is no wet-weather backup yet',
+    }),
+    ...when(short, {
+      tool: 'venue-advisor',
+      message: `Ask ${counted(short, 'more adult')} to help`,
     }),
     ...when(unpaid, { tool: 'suppliers', message: `${counted(unpaid, 'deposit')} still to pay` }),
   ];

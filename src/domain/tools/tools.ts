@@ -1,3 +1,4 @@
+import { bagCount, bagTotals } from '@/domain/bags/cost';
 import { leftToSpend } from '@/domain/budget/totals';
 import { type Day, formatDay } from '@/domain/calendar';
 import { cakePortions } from '@/domain/food/quantities';
@@ -15,6 +16,8 @@ import { daysLeftLabel } from '@/domain/party/timing';
 import type { Plan } from '@/domain/plan';
 import type { Party } from '@/domain/records/party';
 import type { Task } from '@/domain/records/task';
+import { shoppingList } from '@/domain/shopping/list';
+import { leadEntertainer } from '@/domain/suppliers/kinds';
 import { capitalised, counted } from '@/domain/words';
 
 export const TOOL_GROUPS = [
@@ -29,7 +32,10 @@ export const TOOL_GROUPS = [
 ] as const;
 export type ToolGroup = (typeof TOOL_GROUPS)[number];
 
-type Status = (plan: Plan, context: { pack: Pack; today: Day; formats: Formats }) => string;
+type Status = (
+  plan: Plan,
+  context: { pack: Pack; today: Day; onTheDay: boolean; formats: Formats },
+) => string;
 
 type Tool = {
   name: string;
@@ -68,7 +74,7 @@ function ideasOn(shelf: Shelf): Status {
 /** Every tool, by the last part of its route, in the Hub's order. */
 export const TOOLS = {
   overview: tool('Overview', 'Plan', '1f388', ({ party }, { today }) =>
-    daysLeftLabel(party, today),
+    party.status === 'archived' ? 'Archived' : daysLeftLabel(party, today),
   ),
   'theme-pack': tool(
     'Theme pack',
@@ -86,11 +92,12 @@ export const TOOLS = {
     ({ party, runSteps }, { formats }) =>
       `From ${timeAt(party, runSteps[0]?.offsetMin ?? 0, formats.time)}`,
   ),
-  'party-day': tool('Party day', 'Plan', '1f389', ({ party }, { today }) =>
-    today === party.date ? 'Today' : formatDay(party.date),
+  'party-day': tool('Party day', 'Plan', '1f389', ({ party }, { onTheDay }) =>
+    onTheDay ? 'Today' : formatDay(party.date),
   ),
   reflect: tool('Reflect', 'Plan', '2b50', ({ party, reflections: [reflection] }, { today }) => {
     if (reflection?.rating) return counted(reflection.rating, 'star');
+    if (party.status === 'archived') return 'Not rated';
     return today > party.date ? 'How did it go?' : 'After the day';
   }),
 
@@ -124,8 +131,10 @@ export const TOOLS = {
   ),
   music: tool('Music', 'Fun', '1f3b8', ideasOn('music')),
 
-  'party-bags': tool('Party bags', 'Bags', '1f6cd-fe0f', ({ bagItems }) =>
-    counted(bagItems.length, 'item'),
+  'party-bags': tool('Party bags', 'Bags', '1f6cd-fe0f', ({ party, bagItems }, { formats }) =>
+    bagItems.length
+      ? `${formats.money(bagTotals(bagItems, bagCount(party)).perBag)} a bag`
+      : 'Empty',
   ),
   'bag-ideas': tool('Bag ideas', 'Bags', '1f4a1', ({ party }, { pack }) =>
     counted(forParty(party, pack.bagIdeas).length, 'idea'),
@@ -135,7 +144,10 @@ export const TOOLS = {
     const left = leftToSpend(plan);
     return `${formats.money(Math.abs(left))} ${left < 0 ? 'over' : 'left'}`;
   }),
-  'shopping-list': tool('Shopping list', 'Budget', '1f6d2', () => 'One list'),
+  'shopping-list': tool('Shopping list', 'Budget', '1f6d2', (plan, { pack }) => {
+    const { bought, count } = shoppingList(plan, pack);
+    return `${bought} of ${count}`;
+  }),
   suppliers: tool('Suppliers', 'Budget', '1f4c7', ({ suppliers }) =>
     suppliers.length ? counted(suppliers.length, 'contact') : 'None yet',
   ),
@@ -149,10 +161,7 @@ export const TOOLS = {
   }),
 
   entertainer: tool('Entertainer', 'Extras', '1f3a9', ({ suppliers }) =>
-    capitalised(
-      suppliers.find(({ type, status }) => type === 'entertainer' && status !== 'cancelled')
-        ?.status ?? 'not booked',
-    ),
+    capitalised(leadEntertainer(suppliers)?.status ?? 'not booked'),
   ),
   'venue-advisor': tool('Venue advisor', 'Extras', '1f3e0', ({ party }) =>
     capacityWarning(party.venueType, party.guestCount)

@@ -51,7 +51,7 @@ export function AllergyScreen(): ReactElement {
           message={
             readOnly
               ? 'No guest at this party had an allergy or a diet noted.'
-              : 'Note a guest’s allergy or diet, and Bunting lists what to check for them.'
+              : "Note a guest's allergy or diet, and Bunting lists what to check for them."
           }
           action={readOnly ? undefined : { label: 'Go to Guests', onPress: () => open('guests') }}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useDesk, usePlan } from '@/blocks/party/context';
+import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { Card } from '@/components/Card';
 import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
@@ -16,6 +16,7 @@ import {
 import { countOf } from '@/domain/lists';
 import { moneyToField } from '@/domain/money/format';
 import type { Category } from '@/domain/records/budget';
+import { replan } from '@/domain/setup/replan';
 import { counted } from '@/domain/words';
 import { newId } from '@/native/newId';
 
@@ -27,6 +28,7 @@ export function CategorySheet({
   onClose: () => void;
 }): ReactElement {
   const plan = usePlan();
+  const pack = usePack();
   const { edit, formats } = useDesk();
   const form = useForm({
     name: category?.name ?? '',
@@ -38,7 +40,7 @@ export function CategorySheet({
     const values = form.check(readCategoryDraft(plan, category?.id, form.draft, formats));
     return (
       values !== undefined &&
-      edit((current) => saveCategory(current, category?.id ?? newId(), values))
+      edit((current) => replan(saveCategory(current, category?.id ?? newId(), values), pack))
     );
   }
 
@@ -51,7 +53,7 @@ export function CategorySheet({
       onDelete={
         category &&
         (() =>
-          edit((current) => removeCategory(current, category.id, newId()), {
+          edit((current) => replan(removeCategory(current, category.id, newId()), pack), {
             undo: `${category.name} deleted`,
           }))
       }

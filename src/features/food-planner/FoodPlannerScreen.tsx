@@ -100,8 +100,8 @@ export function FoodPlannerScreen(): ReactElement {
       {hasMenu && (
         <BelowTheFold>
           <Footnote>
-            The children’s totals are guests × amount per child × {ageFactor(party)}, the appetite
-            at ages {ageBandOf(party.childAge).label}.
+            The children&apos;s totals are guests × amount per child × {ageFactor(party)}, the
+            appetite at ages {ageBandOf(party.childAge).label}.
           </Footnote>
           {canEdit && <MenuOptions reset={reset} />}
         </BelowTheFold>

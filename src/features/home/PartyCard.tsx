@@ -18,7 +18,8 @@ import { withReply } from '@/domain/guests/headcount';
 import { countOf } from '@/domain/lists';
 import { artOf, themeOf } from '@/domain/packs/catalogue';
 import { partyTitle, timeAt } from '@/domain/party/describe';
-import { daysLeftLabel, isPartyDay } from '@/domain/party/timing';
+import { daysLeftLabel } from '@/domain/party/timing';
+import { isDayLive } from '@/domain/partyDay/timetable';
 import type { Plan } from '@/domain/plan';
 import { dotted } from '@/domain/words';
 import { useFromClock } from '@/native/clock';
@@ -41,7 +42,7 @@ export function PartyCard({ plan, today }: { plan: Plan; today: Day }): ReactEle
   const [lead, companion] = artOf(party);
   const start = timeAt(party, 0, useTimeFormat());
   const roomy = useRoom() >= 360;
-  const onTheDay = useFromClock((now) => isPartyDay(party, now));
+  const onTheDay = useFromClock((now) => isDayLive(plan, now));
   const done = countOf(plan.tasks, (task) => task.done);
 
   return (

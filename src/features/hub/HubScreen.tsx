@@ -17,7 +17,7 @@ import { formatDay } from '@/domain/calendar';
 import { nextTask } from '@/domain/checklist/schedule';
 import { artOf } from '@/domain/packs/catalogue';
 import { partyTitle, timeRange, venueLine } from '@/domain/party/describe';
-import { isPartyDay } from '@/domain/party/timing';
+import { isDayLive } from '@/domain/partyDay/timetable';
 import { TOOL_GROUPS, toolOfTask } from '@/domain/tools/tools';
 import { dotted } from '@/domain/words';
 import { useFromClock, useToday } from '@/native/clock';
@@ -30,7 +30,7 @@ export function HubScreen(): ReactElement {
   const { party } = plan;
   const { open, formats, readOnly } = useDesk();
   const today = useToday();
-  const onTheDay = useFromClock((now) => isPartyDay(party, now));
+  const onTheDay = useFromClock((now) => isDayLive(plan, now));
   const drawn = useGradually(TOOL_GROUPS.length, 2);
   const [lead, , companion] = artOf(party);
   const next = nextTask(plan);
@@ -78,7 +78,7 @@ export function HubScreen(): ReactElement {
       )}
       <LastTimeNote note={party.lastTimeNote} />
       {TOOL_GROUPS.slice(0, drawn).map((group) => (
-        <ToolTiles key={group} group={group} today={today} />
+        <ToolTiles key={group} group={group} today={today} onTheDay={onTheDay} />
       ))}
     </Screen>
   );

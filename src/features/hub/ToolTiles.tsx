@@ -31,10 +31,12 @@ function ToolTile({ id, art, status, wide }: TileProps): ReactElement {
   );
 }
 
+type Props = { group: ToolGroup; today: Day; onTheDay: boolean };
+
 /** One group of the Hub's grid, in as many columns as leave no hole. */
-export function ToolTiles({ group, today }: { group: ToolGroup; today: Day }): ReactElement {
+export function ToolTiles({ group, today, onTheDay }: Props): ReactElement {
   const plan = usePlan();
-  const context = { pack: usePack(), today, formats: useDesk().formats };
+  const context = { pack: usePack(), today, onTheDay, formats: useDesk().formats };
   const large = useLargeText();
   const ids = toolsOffered(plan.party).filter((id) => TOOLS[id].group === group);
   const columns = ids.length % 3 === 0 ? 3 : 2;

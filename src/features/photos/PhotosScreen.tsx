@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { usePlan } from '@/blocks/party/context';
@@ -9,7 +9,7 @@ import { Callout } from '@/components/Callout';
 import { Empty } from '@/components/Empty';
 import { Meter } from '@/components/Meter';
 import { Footnote } from '@/components/Section';
-import { addPhotos, recoverPhotos, useAddingPhotos } from '@/data/photos/intake';
+import { addPhotos, useAddingPhotos } from '@/data/photos/intake';
 import { isGalleryFull } from '@/domain/keepsakes/photos';
 import { LIMITS } from '@/domain/limits';
 
@@ -24,8 +24,6 @@ export function PhotosScreen(): ReactElement {
   const [viewing, setViewing] = useState<number>();
   const empty = photos.length === 0 && !adding;
   const full = isGalleryFull(plan);
-
-  useEffect(() => recoverPhotos(), []);
 
   const add: Action = {
     icon: 'add',

@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { Confetti } from '@/components/overlays/Confetti';
 import { Overlays } from '@/components/overlays/Overlays';
 import { startStore, useStored } from '@/data/appStore';
+import { recoverPhotos } from '@/data/photos/intake';
 import { watchPurchases } from '@/data/pro';
 import { DeviceRoot } from '@/native/DeviceRoot';
 import { loadFaces } from '@/native/fonts';
@@ -37,6 +38,7 @@ export function Shell(): ReactElement | null {
     if (!ready) return undefined;
     void SplashScreen.hideAsync();
     keepForOffline();
+    recoverPhotos();
     return watchPurchases();
   }, [ready]);
 
