@@ -5,6 +5,7 @@ import { deleteRecord } from '@/domain/plan';
 import type { Photo } from '@/domain/records/keepsakes';
 import type { Party } from '@/domain/records/party';
 import { listPhotoFiles, removePhotoFiles } from '@/native/photoFiles';
+import { deleteExportedPdfs } from '@/native/printer';
 
 import { store } from './appStore';
 import { editPlan, removePlan } from './edits';
@@ -34,6 +35,7 @@ export async function deleteParty(party: Party): Promise<boolean> {
   const plan = store.state.getState().plans.get(party.id);
   if (!sure || !removePlan(party.id)) return false;
   if (plan) discardFilesOnceSaved(fileNamesIn([plan]));
+  deleteExportedPdfs();
   return true;
 }
 
@@ -50,6 +52,7 @@ export async function deleteAllData(): Promise<boolean> {
   const files = fileNamesIn(store.state.getState().plans.values());
   try {
     await store.erase();
+    deleteExportedPdfs();
     await removePhotoFiles(await listPhotoFiles());
     return true;
   } catch {

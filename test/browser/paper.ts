@@ -1,21 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { driving, expect, test as base } from './app';
-
-/**
- * For tests that open a print preview. Playwright puts its own scripts into every frame, and the
- * preview's sandbox refuses them with a console error. Any other error still fails the test.
- */
-export const test = base.extend({
-  app: async ({ page }, provide) => {
-    const errors: string[] = [];
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    page.on('pageerror', ({ message }) => errors.push(message));
-    await provide(driving(page));
-    expect(errors.filter((error) => !error.includes('is sandboxed'))).toEqual([]);
-  },
-});
-
 /** The size of each page of the PDF that this tab prints, in points. */
 export async function pdfPages(tab: Page) {
   const pdf = (await tab.pdf({ preferCSSPageSize: true })).toString('latin1');

@@ -5,8 +5,8 @@ import { aGuest } from '#test/support/builders';
 import { aBusyPlan, aPlan } from '#test/support/plans';
 import { solve } from '#test/support/wordSearchSolver';
 
-import { expect } from './app';
-import { layoutFaults, pagesForRows, pdfPages, test } from './paper';
+import { expect, test } from './app';
+import { layoutFaults, pagesForRows, pdfPages } from './paper';
 
 const PAPERS = { A4: [595, 842], Letter: [612, 792] };
 const MARKUP_NAME = '<b>Zoë & "Jo"</b>';
@@ -205,3 +205,25 @@ test('the list and the preview sheet have no axe violation', async ({ app, page 
   await expect(page.getByTitle('Preview: Bingo').contentFrame().getByText('Amara')).toBeVisible();
   expect((await axe.analyze()).violations).toEqual([]);
 });
+
+for (const [tool, words] of [
+  [
+    'allergy-sheet',
+    ['coeliac, and no kiwi', 'Not checked: kiwi', 'Dad, 07700 900789', 'In a severe reaction'],
+  ],
+  ['shopping-list', ['Sliced bread', 'Footprint paper bag', 'Estimated total: £']],
+] as const) {
+  test(`the ${tool} prints from its own screen`, async ({ app, page }) => {
+    await app.open(`/party/mia/${tool}`, { plans: [aBusyPlan({ childName: MARKUP_NAME })] });
+    await app.button('Print').click();
+
+    for (const [paper, size] of Object.entries(PAPERS)) {
+      await app.radio(paper).click();
+      const tab = await previewed(page);
+      for (const text of [...words, MARKUP_NAME, 'Gluten: check for Dev'])
+        await expect(tab.locator('body')).toContainText(text);
+      await expectPdf(tab, size, await pagesForRows(tab, size[1]));
+      await tab.close();
+    }
+  });
+}

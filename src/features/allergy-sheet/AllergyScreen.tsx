@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
+import { PrintButton } from '@/blocks/print/PrintButton';
 import { ArtTile } from '@/components/Art';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
@@ -14,6 +15,7 @@ import { Summary } from '@/components/Summary';
 import { Text } from '@/components/Text';
 import { EMERGENCY_TITLE } from '@/domain/allergy/emergency';
 import { allergySheet, LABEL_ADVICE } from '@/domain/allergy/sheet';
+import { allergyPrintout } from '@/domain/print/allergySheet';
 import { counted } from '@/domain/words';
 
 import { ChildCard } from './ChildCard';
@@ -28,7 +30,11 @@ export function AllergyScreen(): ReactElement {
   const drawn = useGradually(children.length, 2);
 
   return (
-    <ToolFrame tool="allergy-sheet" subtitle="For whoever serves food">
+    <ToolFrame
+      tool="allergy-sheet"
+      subtitle="For whoever serves food"
+      actions={<PrintButton build={() => allergyPrintout(plan.party, { children, notChecked })} />}
+    >
       {children.length > 0 && (
         <Summary
           art="1fa7a"

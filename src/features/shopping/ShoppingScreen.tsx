@@ -4,12 +4,14 @@ import { copyText } from '@/blocks/copyText';
 import { useDesk, usePack } from '@/blocks/party/context';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
 import { usePlanWithBags } from '@/blocks/party/usePlanWithBags';
+import { PrintButton } from '@/blocks/print/PrintButton';
 import { LineSheet } from '@/blocks/shopping/LineSheet';
 import { ShoppingRows } from '@/blocks/shopping/ShoppingRows';
 import { RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useGradually } from '@/components/gradually';
 import { leftToSpend } from '@/domain/budget/totals';
+import { shoppingPrintout } from '@/domain/print/shoppingList';
 import { shoppingList, tallyOf } from '@/domain/shopping/list';
 import { markOf } from '@/domain/shopping/marks';
 import { shoppingText } from '@/domain/shopping/text';
@@ -35,11 +37,16 @@ export function ShoppingScreen(): ReactElement {
       subtitle={`For ${counted(plan.party.guestCount, 'guest')} · prices are estimates`}
       add={{ label: 'Add item', onPress: () => setAdding(true) }}
       actions={
-        <RoundButton
-          icon="copy"
-          label="Copy"
-          onPress={() => copyText(shoppingText(plan.party, list, formats), 'Shopping list copied')}
-        />
+        <>
+          <PrintButton build={() => shoppingPrintout(plan.party, list, formats)} />
+          <RoundButton
+            icon="copy"
+            label="Copy"
+            onPress={() =>
+              copyText(shoppingText(plan.party, list, formats), 'Shopping list copied')
+            }
+          />
+        </>
       }
     >
       <ShoppingSummary tally={list} left={leftToSpend(plan)} />
