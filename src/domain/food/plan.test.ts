@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { packOf } from '#test/support/builders';
 import { aBusyPlan, aPlan } from '#test/support/plans';
+import { setMark } from '@/domain/ideas/choices';
 import { contentWarnings } from '@/domain/ideas/describe';
 import type { Plan } from '@/domain/plan';
 
@@ -52,4 +53,21 @@ test.each([1, 3, 4, 5])('the suggested menu holds no hazard at age %d', (childAg
   expect(
     plan.foodLines.flatMap((line) => contentWarnings(plan, lineContents(plan, pack, line))),
   ).toEqual([]);
+});
+
+test.each([
+  ['dinosaurs', 'Sandwich herd', 'Sandwiches'],
+  ['superheroes', 'The team-up sub', 'Sandwiches'],
+  ['farm', 'Piglet rolls', 'Sandwiches'],
+  ['farm', 'Pull-your-own carrots', 'Pizza'],
+  ['dinosaurs', 'Chocolate tar pits', 'Biscuits'],
+])('%s: %s takes the place of %s alone', (themeId, title, staple) => {
+  const themed = packOf(themeId);
+  const before = aPlan({ themeId });
+  const { id } = themed.foods.find((food) => food.title === title)!;
+  const names = (plan: Plan) => plan.foodLines.map(({ name }) => name);
+  expect(names(planFood(setMark(before, 'food-ideas', id, true), themed))).toEqual([
+    ...names(before).filter((name) => name !== staple),
+    title,
+  ]);
 });

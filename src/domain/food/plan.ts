@@ -7,7 +7,7 @@ import type { FoodLine } from '@/domain/records/foodLine';
 import { generatedFrom, regenerate } from '@/domain/regenerate';
 
 import { lineQuantity } from './quantities';
-import { type Staple, STAPLES, staplesFor } from './staples';
+import { type Staple, stapleReplacedBy, STAPLES, staplesFor } from './staples';
 
 const SOURCE = 'food:';
 
@@ -17,7 +17,7 @@ export function planFood(plan: Plan, pack: Pack): Plan {
   const chosen = chosenFrom(plan, pack.foods);
 
   const staples = staplesFor(party)
-    .filter(([, { givesWayTo }]) => !chosen.some(({ course }) => course === givesWayTo))
+    .filter(([key]) => !chosen.some((food) => stapleReplacedBy(food) === key))
     .map(([key, { name, each, unit, meal }]) => ({
       ...generatedFrom(party, SOURCE + key),
       name,

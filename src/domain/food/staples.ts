@@ -14,8 +14,6 @@ export type Staple = {
   /** How many of each supply's units go into one of the line's. */
   supplies: Record<string, number>;
   meal: 'party' | 'breakfast' | 'adults';
-  /** A chosen food idea of this course takes its place. */
-  givesWayTo?: Food['course'];
   suits?: (party: Party) => boolean;
 };
 
@@ -41,7 +39,6 @@ export const STAPLES: Record<string, Staple> = {
     unit: 'slice',
     supplies: { pizza: 1 },
     meal: 'party',
-    givesWayTo: 'savoury',
   },
   crisps: {
     name: 'Crisps',
@@ -89,7 +86,6 @@ export const STAPLES: Record<string, Staple> = {
     unit: 'biscuit',
     supplies: { 'plain-biscuits': 1 },
     meal: 'party',
-    givesWayTo: 'sweet',
   },
   squash: {
     name: 'Squash',
@@ -152,4 +148,16 @@ export function staplesFor(party: Party): [key: string, staple: Staple][] {
   return Object.entries(STAPLES).filter(
     ([, { meal, suits }]) => served[meal] && (suits?.(party) ?? true),
   );
+}
+
+const BREADS = ['bread', 'bread-rolls', 'hot-dog-rolls', 'wraps'];
+
+/** The key of the staple whose place a chosen idea takes. A helping of bread makes it a sandwich. */
+export function stapleReplacedBy({ course, supplies }: Food): string | undefined {
+  if (course !== 'savoury') return course === 'sweet' ? 'biscuits' : undefined;
+  return supplies.some(
+    ({ id, qty }) => (BREADS.includes(id) && qty >= 1) || id.endsWith('baguette'),
+  )
+    ? 'sandwiches'
+    : 'pizza';
 }

@@ -16,7 +16,7 @@ export function MenuOptions({ reset }: { reset: Action }): ReactElement {
       <Card>
         <Row
           title="Food ideas"
-          subtitle="A savoury idea takes the place of the pizza, and a sweet one the biscuits"
+          subtitle="A savoury idea replaces the sandwiches or the pizza, and a sweet one the biscuits"
           chevron
           onPress={() => open('food-ideas')}
         />
