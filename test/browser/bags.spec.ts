@@ -70,6 +70,7 @@ test('items are added, swapped and deleted with Undo', async ({ app, page }) => 
   await app.open('/party/mia/party-bags', { plans: [aBusyPlan()] });
   await app.button('Add item').click();
   await app.tick('Jelly dinosaurs').click();
+  await app.tick('Mini pack of dinosaur biscuits').click();
   await app.radio('Your own').click();
   await app.field('Item').fill('Bubbles');
   await app.field('Unit cost').press('End');

@@ -1,3 +1,4 @@
+import { clashingNeeds, combinedNeeds } from '@/domain/dietary/match';
 import { forParty, isAgeHazard } from '@/domain/ideas/suitability';
 import { sortedBy } from '@/domain/lists';
 import { fromPence } from '@/domain/money/currencies';
@@ -26,6 +27,7 @@ export function basisOf(plan: Plan): BagBasis {
     theme: [party.themeId, party.subStyleId].join(),
     ages: [party.childAge, youngestAge(party)].join(),
     funds: [party.guestCount, party.currency, bagEstimate(plan)].join(),
+    needs: combinedNeeds(plan.guests).needs.join(),
   };
 }
 
@@ -54,10 +56,14 @@ export function keptItems(plan: Plan): BagItem[] {
   });
 }
 
-/** What the app may pick by itself: for this age and style, no hazard, and never deleted. */
-export function pickableFillers({ party }: Plan, pack: Pack): Filler[] {
+/** What the app may pick by itself: for this age and style, no hazard or clash, never deleted. */
+export function pickableFillers({ party, guests }: Plan, pack: Pack): Filler[] {
+  const eaters = combinedNeeds(guests);
   return forParty(party, pack.bagItems).filter(
-    (filler) => !isAgeHazard(pack, party, filler) && !party.dismissed.includes(sourceOf(filler)),
+    (filler) =>
+      !isAgeHazard(pack, party, filler) &&
+      clashingNeeds(eaters, filler).length === 0 &&
+      !party.dismissed.includes(sourceOf(filler)),
   );
 }
 

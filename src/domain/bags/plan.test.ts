@@ -9,6 +9,7 @@ import { planBudget } from '@/domain/budget/plan';
 import { contentWarnings } from '@/domain/ideas/describe';
 import { forParty, isAgeHazard } from '@/domain/ideas/suitability';
 import { THEMES } from '@/domain/packs/catalogue';
+import { DIETARY_NEEDS } from '@/domain/packs/vocabulary';
 import { deleteRecord, type Plan } from '@/domain/plan';
 import { bagItemSchema } from '@/domain/records/bagItem';
 import type { Party } from '@/domain/records/party';
@@ -190,5 +191,24 @@ describe("the parent's work", () => {
     expect(replan({ ...plan, bagItems: [] }, pack).bagItems).toEqual(plan.bagItems);
     expect(changeParty(emptied, pack, { guestCount: 8 }).bagItems).toEqual([]);
     expect(suggestAfresh(emptied, pack)).toEqual(plan);
+  });
+});
+
+describe("guests' needs", () => {
+  const guests = [aGuest('Dev', { needs: [...DIETARY_NEEDS] })];
+
+  test.each(THEMES)('$name suggests a bag with nothing that a guest avoids', ({ id: themeId }) => {
+    for (const childAge of [1, 2, 5, 9, 16]) {
+      const plan = planBags(aPlan({ themeId, childAge }, { guests }), packOf(themeId));
+      expect(plan.bagItems.flatMap((item) => contentWarnings(plan, item))).toEqual([]);
+      expect(plan.bagItems.length).toBeGreaterThan(2);
+    }
+  });
+
+  test('a guest who said no changes nothing, and a bag that the parent settled stays', () => {
+    const away = aPlan({}, { guests: [{ ...guests[0], rsvp: 'no' }] });
+    expect(planBags(away, pack)).toBe(away);
+    const settled = { ...adoptBag(away, away.bagItems), guests };
+    expect(namesIn(changeParty(settled, pack, { childAge: 6 }))).toContain(CHOCOLATE);
   });
 });

@@ -37,10 +37,12 @@ function suitedToAges(plan: Plan, pack: Pack): BagItem[] {
   const kept = keptItems(plan);
   const pickable = pickableFillers(plan, pack);
   const unused = new Set(pickable.filter((filler) => !holds(plan.bagItems, sourceOf(filler))));
+  // What the parent settled on despite a guest's need stays, with its warning.
+  const rightAge = pickableFillers({ ...plan, guests: [] }, pack);
 
   return plan.bagItems.flatMap((item) => {
     const old = fillerOf(pack, item);
-    if (!old || pickable.includes(old) || kept.includes(item)) return [item];
+    if (!old || rightAge.includes(old) || kept.includes(item)) return [item];
     const [nearest] = sortedBy(
       [...unused].filter(
         ({ role, plasticFree }) => role === old.role && (plasticFree || !old.plasticFree),
@@ -60,7 +62,8 @@ export function planBags(plan: Plan, pack: Pack): Plan {
   const now = basisOf(plan);
   const before = plan.bagItems.find(({ plannedFor }) => plannedFor)?.plannedFor ?? now;
   if (before.theme !== now.theme) return suggestBag(plan, pack);
-  if (before.ages === now.ages && before.funds === now.funds) return plan;
+  const sameNeeds = (before.needs ?? '') === now.needs;
+  if (sameNeeds && before.ages === now.ages && before.funds === now.funds) return plan;
   if (!isSettled(plan, pack)) return suggestBag(plan, pack);
   if (before.ages === now.ages) return withContents(plan, plan.bagItems);
 

@@ -48,6 +48,15 @@ export function clashingNeeds(guest: Pick<Guest, 'needs'>, contents: Contents): 
 
 type Eaters = readonly Pick<Guest, 'childName' | 'needs' | 'rsvp'>[];
 
+/** What any guest who has not said no avoids, as if they were one eater. */
+export function combinedNeeds(guests: Eaters): Pick<Guest, 'needs'> {
+  return {
+    needs: DIETARY_NEEDS.filter((need) =>
+      guests.some(({ rsvp, needs }) => rsvp !== 'no' && needs.includes(need)),
+    ),
+  };
+}
+
 /** Who to check for, by cause, among all but the guests who said no. */
 export function namesByCause(guests: Eaters, contents: Contents): Map<string, string> {
   const clashes = guests

@@ -14,7 +14,12 @@ export const MAX_PER_BAG = 20;
 export const MAX_PER_PACK = 1000;
 
 /** The facts of the party that a bag follows, each as text to compare. */
-const basisSchema = v.object({ theme: v.string(), ages: v.string(), funds: v.string() });
+const basisSchema = v.object({
+  theme: v.string(),
+  ages: v.string(),
+  funds: v.string(),
+  needs: v.optional(v.string()),
+});
 
 /** An item carries its own picture and contents, so that it outlives its theme's pack. */
 export const bagItemSchema = v.object({

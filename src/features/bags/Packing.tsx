@@ -8,7 +8,7 @@ import { Empty } from '@/components/Empty';
 import { useGradually } from '@/components/gradually';
 import { Initial } from '@/components/Initial';
 import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Footnote, Section } from '@/components/Section';
 import { Tag } from '@/components/Tag';
 import { Tick } from '@/components/Tick';
 import { addMissingSpares, bagsShort, itemsToCheck } from '@/domain/bags/packing';
@@ -53,6 +53,7 @@ export function Packing(): ReactElement {
   const { edit, open, readOnly } = useDesk();
   const coming = byName(withReply(plan.guests, 'yes'));
   const drawn = useGradually(coming.length, 8);
+  const unsure = plan.guests.length - coming.length - withReply(plan.guests, 'no').length;
   const short = bagsShort(plan);
 
   if (coming.length === 0) {
@@ -86,6 +87,9 @@ export function Packing(): ReactElement {
             <PackingRow key={guest.id} guest={guest} items={plan.bagItems} />
           ))}
         </Card>
+        {unsure > 0 && (
+          <Footnote>{counted(unsure, 'more guest')} will show here once they say yes.</Footnote>
+        )}
       </Section>
     </>
   );
