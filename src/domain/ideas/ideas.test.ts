@@ -1,18 +1,18 @@
 import { describe, expect, test } from 'vitest';
 
-import { aBarePlan, aParty, PACK_IDS, packOf } from '#test/support/builders';
+import { aBarePlan, aGuest, aParty, PACK_IDS, packOf } from '#test/support/builders';
 import { aBusyPlan, aPlan } from '#test/support/plans';
 import { THEMES } from '@/domain/packs/catalogue';
 import { VENUES } from '@/domain/packs/vocabulary';
 import { suitsAge } from '@/domain/party/ages';
 import { changeParty, firstPlan } from '@/domain/setup/replan';
+import { shoppingList } from '@/domain/shopping/list';
 
-import { amountsFor, costOfAmounts, formatQuantity } from './cost';
+import { amountsFor, formatQuantity } from './cost';
 import { ideaWarnings } from './describe';
 import { applyPicks, proposeTheRest } from './pickTheRest';
 import { chosenIdeas, shelfFor } from './shelves';
 import { isAgeHazard, suitsVenue } from './suitability';
-import { plannedUses } from './uses';
 
 const AGES = Array.from({ length: 16 }, (_, n) => n + 1);
 const AT_LEAST = {
@@ -45,7 +45,7 @@ describe.each(PACK_IDS)('%s', (themeId) => {
     for (const childAge of AGES) {
       const plan = firstPlan(aParty({ themeId, childAge, venueType: VENUES[childAge % 3] }), pack);
       const { picks, addedMinor } = proposeTheRest(plan, pack);
-      const cost = (of) => costOfAmounts(plannedUses(of, pack), 'GBP');
+      const cost = (of) => shoppingList(of, pack).totalMinor;
 
       expect([...new Set(picks.map(({ shelf }) => shelf))], `age ${childAge}`).toEqual([
         'games',
@@ -92,6 +92,24 @@ describe('Pick the rest', () => {
     expect(usual.addedMinor).toBeLessThanOrEqual(usual.roomMinor);
     expect(tight.addedMinor).toBeGreaterThan(tight.roomMinor);
     expect(tight.picks.length).toBeLessThan(usual.picks.length);
+  });
+
+  test.each(PACK_IDS)('%s: agrees with the shopping list to the penny', (themeId) => {
+    const pack = packOf(themeId);
+    const plan = aPlan({ themeId, guestCount: 28, adults: 20 });
+    const { picks, addedMinor, roomMinor } = proposeTheRest(plan, pack);
+    const { totalMinor } = shoppingList(applyPicks(plan, pack, picks), pack);
+    expect(roomMinor - addedMinor).toBe(20000 - 6000 - totalMinor);
+  });
+
+  test.each([
+    ['yes', 'Herbivore swamp'],
+    ['no', 'Sandwich herd'],
+  ] as const)('when a coeliac child says %s, the savoury is %s', (rsvp, title) => {
+    const plan = aPlan({}, { guests: [aGuest('Dev', { rsvp, needs: ['gluten'] })] });
+    const { picks } = proposeTheRest(plan, dinosaurs);
+    expect(picks.find(({ shelf }) => shelf === 'food-ideas')?.idea.title).toBe(title);
+    expect(picks.map(({ shelf }) => shelf)).toContain('cake');
   });
 
   test('leaves alone what the parent has chosen', () => {

@@ -1,28 +1,32 @@
-import { categoryOf } from '@/domain/budget/plan';
+import { clashingNeeds, combinedNeeds } from '@/domain/dietary/match';
 import { planFood } from '@/domain/food/plan';
-import { sortedBy, sumOf } from '@/domain/lists';
+import { sortedBy } from '@/domain/lists';
 import type { Pack } from '@/domain/packs/schema';
 import type { Plan } from '@/domain/plan';
 import { replan } from '@/domain/setup/replan';
+import { shoppingList } from '@/domain/shopping/list';
+import { type Room, roomAfter } from '@/domain/shopping/room';
+import { supplyUses } from '@/domain/shopping/wants';
 
 import { chosenFrom, isMarked, setMark } from './choices';
 import { costOfAmounts } from './cost';
 import type { Idea } from './idea';
 import type { Shelf } from './shelves';
 import { forParty, isAgeHazard } from './suitability';
-import { plannedUses } from './uses';
+import { contentsOf } from './supplies';
 
 export type PickedIdea = { shelf: Shelf; idea: Idea };
 
 /** One thing still to choose. Its options are in order of preference. */
 type Gap = { shelf: Shelf; options: Idea[]; essential: boolean };
 
-export type Proposal = {
+type Trial = { choices: Map<Gap, Idea>; added: number; clashes: number };
+
+/** Its room is what there is before the picks. */
+export type Proposal = Room & {
   picks: PickedIdea[];
   /** What the picks add to the shopping, with packs shared between ideas. */
   addedMinor: number;
-  /** What the budget has for them, after the menu and what is chosen already. */
-  roomMinor: number;
 };
 
 /** A longer party eats more. */
@@ -58,34 +62,20 @@ function gapsIn(plan: Plan, pack: Pack): Gap[] {
   ];
 }
 
-/** The estimates that pay for ideas, less what other things have taken from them. */
-function allowance(plan: Plan): number {
-  const categories = (['entertainment', 'food', 'cake', 'decorations'] as const).flatMap(
-    (kind) => categoryOf(plan, kind) ?? [],
-  );
-  // The menu and the cake are counted through their supplies.
-  const others = plan.expenses.filter(
-    ({ categoryId, sourceTool }) =>
-      categories.some(({ id }) => id === categoryId) &&
-      sourceTool !== 'food-planner' &&
-      sourceTool !== 'cake',
-  );
-  return (
-    sumOf(categories, (category) => category.estimateMinor) -
-    sumOf(others, (expense) => expense.amountMinor)
-  );
-}
-
 function marked(plan: Plan, picks: readonly PickedIdea[]): Plan {
   return picks.reduce((next, { shelf, idea }) => setMark(next, shelf, idea.id, true), plan);
 }
 
-/** Takes the cheapest essentials, adds the extras that fit, then trades up while the money lasts. */
+/**
+ * Takes the cheapest essentials. While the money lasts, it swaps those that clash with the guests'
+ * needs, then adds extras, then trades up.
+ */
 export function proposeTheRest(plan: Plan, pack: Pack): Proposal {
   const costOf = (picks: PickedIdea[]): number =>
-    costOfAmounts(plannedUses(planFood(marked(plan, picks), pack), pack), plan.party.currency);
+    costOfAmounts(supplyUses(planFood(marked(plan, picks), pack), pack), plan.party.currency);
   const committed = costOf([]);
-  const roomMinor = Math.max(0, allowance(plan) - committed);
+  const room = roomAfter(plan, pack, shoppingList(plan, pack));
+  const eaters = combinedNeeds(plan.guests);
   const gaps = gapsIn(plan, pack);
   let filled = new Map<Gap, Idea>();
 
@@ -94,23 +84,32 @@ export function proposeTheRest(plan: Plan, pack: Pack): Proposal {
       [choices.get(gap) ?? []].flat().map((idea) => ({ shelf: gap.shelf, idea })),
     );
 
-  function trials(gap: Gap): { choices: Map<Gap, Idea>; added: number }[] {
+  function trials(gap: Gap): Trial[] {
     const taken = [...filled].flatMap(([other, idea]) => (other === gap ? [] : [idea]));
     return gap.options
       .filter((idea) => !taken.includes(idea))
-      .map((idea) => new Map(filled).set(gap, idea))
-      .map((choices) => ({ choices, added: costOf(picksOf(choices)) - committed }));
+      .map((idea) => {
+        const choices = new Map(filled).set(gap, idea);
+        const clashes = clashingNeeds(eaters, contentsOf(pack, idea)).length;
+        return { choices, clashes, added: costOf(picksOf(choices)) - committed };
+      });
   }
 
-  for (const gap of sortedBy(gaps, ({ essential }) => Number(!essential))) {
-    const [cheapest] = sortedBy(trials(gap), ({ added }) => added);
-    if (cheapest && (gap.essential || cheapest.added <= roomMinor)) filled = cheapest.choices;
+  const cheapestFirst = (gap: Gap): Trial[] => sortedBy(trials(gap), ({ added }) => added);
+
+  /** Of those that fit, takes the first with the fewest clashes. */
+  function takeBest(options: Trial[]): void {
+    const fitting = options.filter(({ added }) => added <= Math.max(0, room.roomMinor));
+    filled = sortedBy(fitting, ({ clashes }) => clashes)[0]?.choices ?? filled;
   }
-  for (const gap of gaps)
-    filled = trials(gap).find(({ added }) => added <= roomMinor)?.choices ?? filled;
+
+  for (const gap of gaps) if (gap.essential) filled = cheapestFirst(gap)[0]?.choices ?? filled;
+  for (const gap of sortedBy(gaps, ({ essential }) => Number(!essential)))
+    takeBest(cheapestFirst(gap));
+  for (const gap of gaps) takeBest(trials(gap));
 
   const picks = picksOf(filled);
-  return { picks, addedMinor: Math.max(0, costOf(picks) - committed), roomMinor };
+  return { ...room, picks, addedMinor: Math.max(0, costOf(picks) - committed) };
 }
 
 export function applyPicks(plan: Plan, pack: Pack, picks: readonly PickedIdea[]): Plan {

@@ -30,11 +30,16 @@ function partyware(party: Party, pack: Pack, planned: readonly Use[]): Use[] {
   });
 }
 
-/** The supplies of the menu, the chosen ideas and the table, each supply once. */
-export function supplyWants(plan: Plan, pack: Pack): Want[] {
+/** The supplies of the menu, the chosen ideas and the table. */
+export function supplyUses(plan: Plan, pack: Pack): Use[] {
   const planned = plannedUses(plan, pack);
+  return [...planned, ...partyware(plan.party, pack, planned)];
+}
+
+/** Each of those supplies once. */
+export function supplyWants(plan: Plan, pack: Pack): Want[] {
   const bySupply = new Map<Supply, Use[]>();
-  for (const use of [...planned, ...partyware(plan.party, pack, planned)]) {
+  for (const use of supplyUses(plan, pack)) {
     bySupply.set(use.supply, [...(bySupply.get(use.supply) ?? []), use]);
   }
   return [...bySupply].map(([supply, uses]) => ({

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { useDesk, usePack, usePlan } from '@/blocks/party/context';
+import { useDesk, usePack } from '@/blocks/party/context';
+import { usePlanWithBags } from '@/blocks/party/usePlanWithBags';
 import { Warnings } from '@/blocks/Warnings';
 import { ArtTile } from '@/components/Art';
 import { Callout } from '@/components/Callout';
@@ -14,6 +15,7 @@ import { Text } from '@/components/Text';
 import { costOfIdeas } from '@/domain/ideas/cost';
 import { ideaWarnings } from '@/domain/ideas/describe';
 import { applyPicks, proposeTheRest } from '@/domain/ideas/pickTheRest';
+import { keptClause } from '@/domain/shopping/room';
 import { counted, dotted } from '@/domain/words';
 
 import { SECTIONS } from './sections';
@@ -21,10 +23,12 @@ import { SECTIONS } from './sections';
 const TITLE = 'Pick the rest for me';
 
 export function PickSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const plan = usePlan();
+  const plan = usePlanWithBags();
   const pack = usePack();
   const { edit, formats } = useDesk();
-  const [{ picks, addedMinor, roomMinor }] = useState(() => proposeTheRest(plan, pack));
+  const [proposal] = useState(() => proposeTheRest(plan, pack));
+  const { picks, addedMinor, roomMinor } = proposal;
+  const left = Math.max(0, roomMinor);
   const ideas = counted(picks.length, 'idea');
 
   if (picks.length === 0) {
@@ -53,16 +57,17 @@ export function PickSheet({ onClose }: { onClose: () => void }): ReactElement {
         art="2728"
         figures={[{ label: 'Adds to the shopping, about', value: formats.money(addedMinor) }]}
       >
-        <Meter label="Share of the money left for ideas" value={addedMinor} max={roomMinor} />
+        <Meter label="Share of the money left for ideas" value={addedMinor} max={left} />
         <Text variant="small" tone="soft">
-          {formats.money(roomMinor)} is left for food, cake, decorations and entertainment. Ideas
-          share packs, so the total can be less than the lines.
+          {formats.money(left)} is left after the shopping so far
+          {keptClause(proposal, formats.money)}. Ideas share packs, so the total can be less than
+          the lines.
         </Text>
       </Summary>
       {addedMinor > roomMinor && (
         <Callout
           tone="caution"
-          message={`The budget cannot stretch this far. These are the cheapest essentials, and they are ${formats.money(addedMinor - roomMinor)} over.`}
+          message={`The budget cannot stretch this far. These are the cheapest essentials, and they leave it ${formats.money(addedMinor - roomMinor)} over.`}
         />
       )}
       <Card>

@@ -14,6 +14,7 @@ import { leftToSpend } from '@/domain/budget/totals';
 import { shoppingPrintout } from '@/domain/print/shoppingList';
 import { shoppingList, tallyOf } from '@/domain/shopping/list';
 import { markOf } from '@/domain/shopping/marks';
+import { roomAfter } from '@/domain/shopping/room';
 import { shoppingText } from '@/domain/shopping/text';
 import { counted } from '@/domain/words';
 
@@ -27,7 +28,8 @@ export function ShoppingScreen(): ReactElement {
   const { formats, readOnly } = useDesk();
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
-  const list = shoppingList(plan, usePack());
+  const pack = usePack();
+  const list = shoppingList(plan, pack);
   const drawn = useGradually(list.sections.length, 1);
   const opened = list.sections.flatMap(({ lines }) => lines).find(({ id }) => id === openId);
 
@@ -49,7 +51,7 @@ export function ShoppingScreen(): ReactElement {
         </>
       }
     >
-      <ShoppingSummary tally={list} left={leftToSpend(plan)} />
+      <ShoppingSummary tally={list} left={leftToSpend(plan)} room={roomAfter(plan, pack, list)} />
       {!readOnly && <UnlistedActivities />}
       {list.sections.slice(0, drawn).map(({ title, art, lines }) => (
         <Card key={title}>

@@ -6,14 +6,16 @@ import { Meter } from '@/components/Meter';
 import { Summary } from '@/components/Summary';
 import { Text } from '@/components/Text';
 import type { Tally } from '@/domain/shopping/list';
+import { keptClause, type Room } from '@/domain/shopping/room';
 
 type Props = {
   tally: Tally;
   /** What is left in the budget. Negative when the party is over it. */
   left: number;
+  room: Room;
 };
 
-export function ShoppingSummary({ tally, left }: Props): ReactElement {
+export function ShoppingSummary({ tally, left, room }: Props): ReactElement {
   const {
     formats: { money },
     readOnly,
@@ -38,10 +40,10 @@ export function ShoppingSummary({ tally, left }: Props): ReactElement {
             : `${bought} of ${count} bought · ${money(toBuyMinor)} still to buy`}
         </Text>
       </Summary>
-      {!readOnly && left >= 0 && toBuyMinor > left && (
+      {!readOnly && left >= 0 && room.roomMinor < 0 && (
         <Callout
           tone="caution"
-          message={`The rest costs ${money(toBuyMinor - left)} more than the budget has left. Tap anything that you already have at home.`}
+          message={`The rest costs ${money(-room.roomMinor)} more than the budget has left${keptClause(room, money)}. Tap anything that you already have at home.`}
         />
       )}
     </>
