@@ -146,3 +146,8 @@ test.each(PACK_IDS)('%s: every chosen idea with an allergen is listed once', (th
   expect(ideas.length).toBeGreaterThan(0);
   for (const { title } of ideas) expect(names.filter((name) => name === title)).toEqual([title]);
 });
+
+test('a nut allergy with no match is told where traces turn up', () => {
+  expect(entryOf(aBusyPlan(), eater('Leo', 'peanuts')).verdict).toContain('may contain nuts');
+  expect(entryOf(aBusyPlan(), eater('Leo', 'lupin')).verdict).not.toContain('nuts');
+});

@@ -1,5 +1,5 @@
 import { dietaryFlag, dietaryNote } from '@/domain/dietary/guest';
-import { NEED_LABELS } from '@/domain/dietary/labels';
+import { NEED_LABELS, NUTS } from '@/domain/dietary/labels';
 import { namesByCause } from '@/domain/dietary/match';
 import { readDietary } from '@/domain/dietary/read';
 import { byName, childrenToCheck } from '@/domain/guests/headcount';
@@ -57,6 +57,8 @@ function uncheckedWords(guest: Guest): string[] {
 
 function verdictOn(guest: Guest, found: number): string {
   if (found > 0) return `${counted(found, 'thing')} to check`;
+  if (guest.needs.some((need) => NUTS.includes(need)))
+    return 'No match in what could be checked, but cake, biscuits and chocolate often say “may contain nuts”. Read the labels.';
   return guest.needs.length > 0
     ? 'No match in what could be checked. Still read the labels.'
     : 'Bunting cannot check for this. Go through the menu with their parent.';

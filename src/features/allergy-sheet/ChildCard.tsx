@@ -10,6 +10,7 @@ import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import type { ChildEntry } from '@/domain/allergy/sheet';
+import { saysMoreThanContacts } from '@/domain/contacts';
 import { dotted } from '@/domain/words';
 import { space } from '@/theme/metrics';
 
@@ -21,7 +22,7 @@ export function ChildCard({ child }: { child: ChildEntry }): ReactElement {
           picture={<Initial of={child.name} />}
           title={child.name}
           badge={<Tag tone="caution" icon="warning" label={child.flag} />}
-          subtitle={dotted(child.contact, child.reply)}
+          subtitle={dotted(saysMoreThanContacts(child.contact) && child.contact, child.reply)}
         >
           <ContactLinks note={child.contact} />
         </Row>
