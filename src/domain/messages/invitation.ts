@@ -3,7 +3,7 @@ import type { Pack } from '@/domain/packs/schema';
 import type { Party } from '@/domain/records/party';
 
 import { rsvpByToQuote } from './rsvpBy';
-import { arrangements, messageOf, personalised } from './wording';
+import { arrangements, messageOf, parentsStay, personalised } from './wording';
 
 const ALLERGY_QUESTION = 'Does your child have any allergies or dietary needs?';
 const EARLY_ORDINALS: Partial<Record<number, string>> = { 1: '1st', 2: '2nd', 3: '3rd' };
@@ -23,6 +23,11 @@ function byWhen(party: Party, today: Day): string {
   return day ? `by ${formatDay(day, 'long')}` : 'as soon as you can';
 }
 
+function outdoorsNote({ venueType, backupVenue }: Party): string {
+  if (venueType !== 'outdoor') return '';
+  return `We will be outside, so dress for the weather.${backupVenue && `\nIf it pours: ${backupVenue}`}`;
+}
+
 export function invitationMessage(
   party: Party,
   pack: Pack,
@@ -32,6 +37,8 @@ export function invitationMessage(
   return messageOf(
     personalised(pack.wording.openings[openingIndex(party, pack)] ?? '', party),
     `${occasion(party)}\n${arrangements(party, timeFormat)}`,
+    outdoorsNote(party),
+    parentsStay(party) ? 'Grown-ups, please stay and join in.' : '',
     party.inviteNote,
     `Please reply ${byWhen(party, today)}. ${ALLERGY_QUESTION}`,
   );

@@ -5,12 +5,12 @@ import { readDay, type Reading, refuse } from '@/domain/reading';
 import type { Party } from '@/domain/records/party';
 
 /** A hired venue wants its numbers sooner. */
-const DAYS_AHEAD: Record<Venue, number> = { home: 7, hall: 10, outdoor: 7 };
+export const RSVP_DAYS_AHEAD: Record<Venue, number> = { home: 7, hall: 10, outdoor: 7 };
 
 /** The usual deadline, or half-way to the party when time is short. */
 function suggestedRsvpBy(party: Party, today: Day): Day {
   const daysLeft = Math.max(0, daysBetween(today, party.date));
-  return shiftDay(party.date, -Math.min(DAYS_AHEAD[party.venueType], Math.ceil(daysLeft / 2)));
+  return shiftDay(party.date, -Math.min(RSVP_DAYS_AHEAD[party.venueType], Math.ceil(daysLeft / 2)));
 }
 
 /** The stored deadline, unless there is none or the party has since moved to before it. */

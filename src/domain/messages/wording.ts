@@ -21,6 +21,11 @@ export function placeOf(party: Party): string {
   return party.venueName || `${venueLine(party)} (address to follow)`;
 }
 
+/** Nobody drops off a toddler. */
+export function parentsStay(party: Party): boolean {
+  return party.childAge <= 3;
+}
+
 /** When, until when and where, a line each. A pickup on another day names that day. */
 export function arrangements(party: Party, timeFormat: TimeFormat, place = placeOf(party)): string {
   const clock = (offsetMin: number): string => formatClock(clockAt(party, offsetMin), timeFormat);
@@ -28,7 +33,7 @@ export function arrangements(party: Party, timeFormat: TimeFormat, place = place
   const pickupDay = lastDay === party.date ? '' : `${formatDay(lastDay, 'long')}, `;
   return [
     `When: ${formatDay(party.date, 'long')}, ${clock(0)}`,
-    `Pickup: ${pickupDay}${clock(party.durationMin)}`,
+    `${parentsStay(party) ? 'Ends' : 'Pickup'}: ${pickupDay}${clock(party.durationMin)}`,
     `Where: ${place}`,
   ].join('\n');
 }
