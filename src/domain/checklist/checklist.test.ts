@@ -4,12 +4,13 @@ import { describe, expect, test } from 'vitest';
 import { packOf } from '#test/support/builders';
 import { aPlan } from '#test/support/plans';
 import { shiftDay } from '@/domain/calendar';
+import { rsvpByOf } from '@/domain/messages/rsvpBy';
 import { VENUES } from '@/domain/packs/vocabulary';
 import { deleteRecord, patchRecord, type Plan } from '@/domain/plan';
 import { changeParty } from '@/domain/setup/replan';
 
 import { saveTask } from './edit';
-import { catchUp, dueDay, groupTasks, overdueTasks } from './schedule';
+import { catchUp, dueDay, groupTasks, nextTask, overdueTasks } from './schedule';
 
 const pack = packOf();
 const task = (plan: Plan, key: string) => plan.tasks.find(({ id }) => id === `task:${key}`)!;
@@ -97,6 +98,13 @@ describe('Catch up', () => {
     ]);
   });
 
+  test.each([
+    ['2027-01-07', '2027-01-10'],
+    ['2027-01-21', '2027-01-22'],
+  ])('on %s has the invitations out by %s', (today, day) => {
+    expect(due(catchUp(aPlan(), today), 'invite')).toBe(day);
+  });
+
   test('lasts through other edits, until the date changes', () => {
     const plan = catchUp(aPlan(), '2027-01-21');
     expect(changeParty(plan, pack, { guestCount: 20 }).tasks).toEqual(plan.tasks);
@@ -117,5 +125,32 @@ test('tasks are grouped by when they are due', () => {
     'On the day',
     'Afterwards',
     'Done earlier',
+  ]);
+});
+
+test.each(VENUES)('%s: replies are not chased before the invitation asks for them', (venueType) => {
+  const plan = aPlan({ venueType });
+  for (let notice = 0; notice <= 60; notice++) {
+    const today = shiftDay(plan.party.date, -notice);
+    expect(due(catchUp(plan, today), 'chase') >= rsvpByOf(plan.party, today)).toBe(true);
+  }
+});
+
+test.each([
+  [2, 'Ask other adults to help'],
+  [14, 'Agree who helps with what'],
+])('8 toddlers with %i adults: "%s"', (adults, title) => {
+  expect(task(aPlan({ childAge: 2, guestCount: 8, adults }), 'helpers').title).toBe(title);
+});
+
+test('after the party, unticked preparations give way to what is still to do', () => {
+  const [plan, today] = [aPlan(), '2027-02-01'];
+  expect(nextTask(plan, today)?.id).toBe('task:gifts');
+  expect(overdueTasks(plan, today).map(({ id }) => id)).toEqual(['task:gifts']);
+  expect(groupTasks(plan, today, new Set()).map(([heading]) => heading)).toEqual([
+    'Overdue',
+    'Today',
+    'Afterwards',
+    'Left from before the party',
   ]);
 });

@@ -12,19 +12,29 @@ function inOrder(tasks: readonly Task[]): Task[] {
   return sortedBy(tasks, (task) => task.dueOffsetDays);
 }
 
-export function nextTask(plan: Plan): Task | undefined {
-  return inOrder(plan.tasks).find((task) => !task.done);
+/** Once the party has been, its preparations no longer need doing. */
+function hasLapsed(offset: number, now: number): boolean {
+  return offset <= 0 && now > 0;
+}
+
+export function nextTask(plan: Plan, today: Day = plan.party.date): Task | undefined {
+  const now = daysBetween(plan.party.date, today);
+  return inOrder(plan.tasks).find((task) => !task.done && !hasLapsed(task.dueOffsetDays, now));
 }
 
 export function overdueTasks(plan: Plan, today: Day): Task[] {
   const now = daysBetween(plan.party.date, today);
-  return plan.tasks.filter((task) => !task.done && task.dueOffsetDays < now);
+  return plan.tasks.filter(
+    (task) => !task.done && task.dueOffsetDays < now && !hasLapsed(task.dueOffsetDays, now),
+  );
 }
 
 export const OVERDUE = 'Overdue';
+const LAPSED = 'Left from before the party';
 const DONE_EARLIER = 'Done earlier';
 
 function headingFor(offset: number, now: number): string {
+  if (hasLapsed(offset, now)) return LAPSED;
   if (offset < now) return OVERDUE;
   if (offset === now) return 'Today';
   if (offset > 0) return 'Afterwards';
@@ -52,7 +62,7 @@ export function groupTasks(
     const heading = earlier ? DONE_EARLIER : headingFor(task.dueOffsetDays, now);
     groups.set(heading, [...(groups.get(heading) ?? []), task]);
   }
-  return sortedBy([...groups], ([heading]) => Number(heading === DONE_EARLIER));
+  return sortedBy([...groups], ([heading]) => [LAPSED, DONE_EARLIER].indexOf(heading));
 }
 
 function isMovable(task: Task): boolean {
@@ -73,7 +83,9 @@ export function catchUp(plan: Plan, today: Day): Plan {
 
   const tasks = inOrder(plan.tasks).map((task) => {
     if (!isMovable(task)) return task;
-    const dueOffsetDays = now + Math.floor(((task.dueOffsetDays - first) * daysLeft) / daysPlanned);
+    // Squared, so that the invitations go out soon and the busy last week gains little.
+    const share = ((task.dueOffsetDays - first) / daysPlanned) ** 2;
+    const dueOffsetDays = Math.max(task.dueOffsetDays, now + Math.round(share * daysLeft));
     return { ...task, dueOffsetDays, caughtUpFor: plan.party.date };
   });
   return { ...plan, tasks };

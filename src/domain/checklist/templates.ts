@@ -1,7 +1,9 @@
-import { type Theme, themeOf } from '@/domain/packs/catalogue';
+import { RSVP_DAYS_AHEAD } from '@/domain/messages/rsvpBy';
+import { themeOf } from '@/domain/packs/catalogue';
 import { isOvernight } from '@/domain/party/timing';
 import type { Party } from '@/domain/records/party';
 import type { ToolId } from '@/domain/tools/tools';
+import { supervisionOf } from '@/domain/venue/supervision';
 
 export type TaskTemplate = { key: string; day: number; title: string; tool?: ToolId };
 
@@ -9,16 +11,19 @@ function task(key: string, day: number, title: string, tool?: ToolId): TaskTempl
   return { key, day, title, tool };
 }
 
-function everyParty(theme: Theme): TaskTemplate[] {
+function everyParty(party: Party): TaskTemplate[] {
+  const helpers = supervisionOf(party).short
+    ? 'Ask other adults to help'
+    : 'Agree who helps with what';
   return [
     task('guest-list', -42, 'Write the guest list', 'guests'),
     task('budget', -42, 'Look over the budget', 'budget'),
-    task('pack', -35, `Look through the ${theme.name} pack`, 'theme-pack'),
+    task('pack', -35, `Look through the ${themeOf(party).name} pack`, 'theme-pack'),
     task('invite', -28, 'Send the invitations', 'invite'),
     task('fillers', -21, 'Order party bag fillers', 'party-bags'),
-    task('helpers', -20, 'Ask other adults to help', 'venue-advisor'),
+    task('helpers', -20, helpers, 'venue-advisor'),
     task('costume', -18, 'Sort out the birthday outfit', 'costumes'),
-    task('chase', -14, 'Chase missing replies', 'guests'),
+    task('chase', 1 - RSVP_DAYS_AHEAD[party.venueType], 'Chase missing replies', 'guests'),
     task('cake', -14, 'Order or plan the cake', 'cake'),
     task('decorations', -14, 'Choose the decorations', 'decorations'),
     task('craft', -12, 'Buy what the craft needs', 'crafts'),
@@ -85,7 +90,7 @@ export function templatesFor(party: Party): TaskTemplate[] {
   const older = party.childAge < 10 ? CHILDREN : OVER_TENS;
   return [
     ...BY_VENUE[party.venueType],
-    ...everyParty(themeOf(party)),
+    ...everyParty(party),
     ...(party.childAge <= 3 ? TODDLERS : older),
     ...(isOvernight(party) ? OVERNIGHT : []),
   ];
