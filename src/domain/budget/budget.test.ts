@@ -33,6 +33,18 @@ describe('estimates', () => {
     expect(estimates(aPlan({ venueType: 'home' }))).not.toHaveProperty('Venue');
   });
 
+  test('share $80 outdoors, where the picnic is the main cost', () => {
+    expect(estimates(aPlan({ venueType: 'outdoor', currency: 'USD', budgetTotal: 8000 }))).toEqual({
+      Venue: 400,
+      Food: 3600,
+      Cake: 1200,
+      'Party bags': 1200,
+      Decorations: 400,
+      Entertainment: 800,
+      Spare: 400,
+    });
+  });
+
   test('are whole, never negative, and sum exactly to any budget', () => {
     fc.assert(
       fc.property(

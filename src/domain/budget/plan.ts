@@ -6,12 +6,12 @@ import { generatedFrom, regenerate } from '@/domain/regenerate';
 
 /** Each standard category's percentage of the budget, by venue. */
 const STANDARD = {
-  venue: { name: 'Venue', art: '1f3e0', home: 0, hall: 30, outdoor: 10 },
-  food: { name: 'Food', art: '1f96a', home: 35, hall: 25, outdoor: 35 },
-  cake: { name: 'Cake', art: '1f382', home: 15, hall: 10, outdoor: 10 },
+  venue: { name: 'Venue', art: '1f3e0', home: 0, hall: 30, outdoor: 5 },
+  food: { name: 'Food', art: '1f96a', home: 35, hall: 25, outdoor: 45 },
+  cake: { name: 'Cake', art: '1f382', home: 15, hall: 10, outdoor: 15 },
   bags: { name: 'Party bags', art: '1f6cd-fe0f', home: 15, hall: 15, outdoor: 15 },
-  decorations: { name: 'Decorations', art: '1f388', home: 10, hall: 5, outdoor: 10 },
-  entertainment: { name: 'Entertainment', art: '1f3a9', home: 20, hall: 10, outdoor: 15 },
+  decorations: { name: 'Decorations', art: '1f388', home: 10, hall: 5, outdoor: 5 },
+  entertainment: { name: 'Entertainment', art: '1f3a9', home: 20, hall: 10, outdoor: 10 },
   spare: { name: 'Spare', art: '1fa99', home: 5, hall: 5, outdoor: 5 },
 } satisfies Record<string, { name: string; art: string } & Record<Venue, number>>;
 
