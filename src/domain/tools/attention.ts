@@ -1,12 +1,14 @@
-import { spentIn } from '@/domain/budget/totals';
+import { leftForShopping, spentIn } from '@/domain/budget/totals';
 import type { Day } from '@/domain/calendar';
 import { overdueTasks } from '@/domain/checklist/schedule';
 import type { Formats } from '@/domain/formats';
 import { childrenToCheck, suggestedGuestCount, withReply } from '@/domain/guests/headcount';
 import { countOf } from '@/domain/lists';
+import type { Pack } from '@/domain/packs/schema';
 import { capacityWarning } from '@/domain/party/capacity';
 import type { Plan } from '@/domain/plan';
 import { runSheetDrift } from '@/domain/runSheet/edit';
+import { shoppingList } from '@/domain/shopping/list';
 import { owedTo } from '@/domain/suppliers/deposit';
 import { supervisionOf } from '@/domain/venue/supervision';
 import { counted } from '@/domain/words';
@@ -19,7 +21,7 @@ function when(condition: unknown, concern: Concern): Concern[] {
   return condition ? [concern] : [];
 }
 
-function beforeTheDay(plan: Plan): Concern[] {
+function beforeTheDay(plan: Plan, pack: Pack): Concern[] {
   const { party, guests } = plan;
   const waiting = withReply(guests, 'pending').length;
   const dietary = childrenToCheck(guests).length;
@@ -27,8 +29,13 @@ function beforeTheDay(plan: Plan): Concern[] {
   const { short } = supervisionOf(party);
   const drift = runSheetDrift(plan);
   const unpaid = countOf(plan.suppliers, owedTo);
+  const { toBuyMinor } = shoppingList(plan, pack);
 
   return [
+    ...when(toBuyMinor > Math.max(0, leftForShopping(plan)), {
+      tool: 'shopping-list',
+      message: 'The shopping costs more than the budget has left',
+    }),
     ...when(guests.length === 0, { tool: 'guests', message: 'No one is on the guest list yet' }),
     ...when(waiting, {
       tool: 'guests',
@@ -62,10 +69,12 @@ function beforeTheDay(plan: Plan): Concern[] {
   ];
 }
 
+type Context = { pack: Pack; today: Day; ended: boolean; formats: Formats };
+
 /** What needs the parent's attention, the most pressing first. */
-export function concernsOf(plan: Plan, today: Day, formats: Formats): Concern[] {
+export function concernsOf(plan: Plan, { pack, today, ended, formats }: Context): Concern[] {
   if (plan.party.status === 'archived') return [];
-  const overdue = overdueTasks(plan, today).length;
+  const overdue = ended && today === plan.party.date ? 0 : overdueTasks(plan, today).length;
   const unthanked = countOf(withReply(plan.guests, 'yes'), (guest) => !guest.thankYouSent);
 
   return [
@@ -82,11 +91,11 @@ export function concernsOf(plan: Plan, today: Day, formats: Formats): Concern[] 
         urgent: true,
       });
     }),
-    ...(today > plan.party.date
+    ...(ended
       ? when(unthanked, {
           tool: 'thank-yous',
           message: `${counted(unthanked, 'thank-you')} still to send`,
         })
-      : beforeTheDay(plan)),
+      : beforeTheDay(plan, pack)),
   ];
 }

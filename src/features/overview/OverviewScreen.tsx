@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useDesk, usePlan } from '@/blocks/party/context';
+import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { Countdown } from '@/blocks/party/Countdown';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
 import { ArtTile } from '@/components/Art';
@@ -14,9 +14,10 @@ import { formatDay } from '@/domain/calendar';
 import { artOf, themeName, themeOf } from '@/domain/packs/catalogue';
 import { youngestAge } from '@/domain/party/ages';
 import { partyTitle, timeRange, VENUE_LABELS, venueLine } from '@/domain/party/describe';
+import { countdownTo } from '@/domain/party/timing';
 import { concernsOf } from '@/domain/tools/attention';
 import { counted } from '@/domain/words';
-import { useToday } from '@/native/clock';
+import { useFromClock, useToday } from '@/native/clock';
 
 import { Progress } from './Progress';
 
@@ -24,7 +25,8 @@ export function OverviewScreen(): ReactElement {
   const plan = usePlan();
   const { party } = plan;
   const { open, formats, readOnly } = useDesk();
-  const concerns = concernsOf(plan, useToday(), formats);
+  const ended = useFromClock((now) => countdownTo(party, now).phase === 'after');
+  const concerns = concernsOf(plan, { pack: usePack(), today: useToday(), ended, formats });
   const toSetup = readOnly
     ? {}
     : { chevron: true, onPress: (): void => router.navigate(`/party/${party.id}/edit`) };
