@@ -23,6 +23,7 @@ test('Acceptance check 2: Setup gives a countdown and a 12-step run sheet', asyn
   await app.button('Plan your first party').click();
   await fillSetup(app);
   await expect(app.field('Youngest child')).toHaveValue('4');
+  await expect(app.text('All who stay, including you')).toBeVisible();
   await app.button('Create party').dblclick();
 
   await expect(page.getByRole('timer')).toHaveText(/^23days04hours1\dminutes\d\dseconds?$/);

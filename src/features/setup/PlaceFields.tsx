@@ -37,7 +37,7 @@ export function PlaceFields({ form, currency }: Props): ReactElement {
           />
           <StepperField
             label="Adults"
-            hint="For cake and cups of tea"
+            hint="All who stay, including you"
             min={0}
             max={LIMITS.adults}
             {...form.field('adults')}
