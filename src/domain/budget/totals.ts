@@ -11,14 +11,6 @@ export function leftToSpend(plan: Plan): number {
   return plan.party.budgetTotal - totalSpent(plan);
 }
 
-/** What is left, before the bags, food and cake that were added to the budget from their tools. */
-export function leftForShopping(plan: Plan): number {
-  const others = plan.expenses.filter(
-    ({ sourceTool }) => !sourceTool || sourceTool === 'suppliers',
-  );
-  return leftToSpend({ ...plan, expenses: others });
-}
-
 export function spentIn(plan: Plan, category: Category): number {
   return sumOf(plan.expenses, (expense) =>
     expense.categoryId === category.id ? expense.amountMinor : 0,

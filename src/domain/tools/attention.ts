@@ -1,4 +1,4 @@
-import { leftForShopping, spentIn } from '@/domain/budget/totals';
+import { spentIn } from '@/domain/budget/totals';
 import type { Day } from '@/domain/calendar';
 import { overdueTasks } from '@/domain/checklist/schedule';
 import type { Formats } from '@/domain/formats';
@@ -9,6 +9,7 @@ import { capacityWarning } from '@/domain/party/capacity';
 import type { Plan } from '@/domain/plan';
 import { runSheetDrift } from '@/domain/runSheet/edit';
 import { shoppingList } from '@/domain/shopping/list';
+import { roomAfter } from '@/domain/shopping/room';
 import { owedTo } from '@/domain/suppliers/deposit';
 import { supervisionOf } from '@/domain/venue/supervision';
 import { counted } from '@/domain/words';
@@ -29,10 +30,10 @@ function beforeTheDay(plan: Plan, pack: Pack): Concern[] {
   const { short } = supervisionOf(party);
   const drift = runSheetDrift(plan);
   const unpaid = countOf(plan.suppliers, owedTo);
-  const { toBuyMinor } = shoppingList(plan, pack);
+  const { roomMinor } = roomAfter(plan, pack, shoppingList(plan, pack));
 
   return [
-    ...when(toBuyMinor > Math.max(0, leftForShopping(plan)), {
+    ...when(roomMinor < 0, {
       tool: 'shopping-list',
       message: 'The shopping costs more than the budget has left',
     }),
