@@ -183,6 +183,10 @@ test('a sleepover is right as the clocks go forward, and stays open after pickup
   await expect(app.heading('Pickup')).toBeVisible();
   await page.clock.fastForward('30:00');
   await expect(app.heading('You did it!')).toBeVisible();
+
+  await page.goto('/party/mia/run-sheet');
+  await expect(app.text('The clocks go forward that night.')).toBeVisible();
+  await expect(app.button(/^21:00/)).toContainText(/Lights out.*The clocks go forward10 h$/);
 });
 
 test('on another day a short page says what the mode will do, and leaving does not ask', async ({

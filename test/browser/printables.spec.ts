@@ -62,6 +62,8 @@ const PARTIES = {
       {
         childName: WIDEST_NAME,
         childAge: 16,
+        date: '2027-03-27',
+        durationMin: 1200,
         guestCount: 60,
         venueName: LONGEST_NOTE,
         inviteNote: LONGEST_NOTE,
@@ -75,6 +77,8 @@ const PARTIES = {
       childName: MARKUP_NAME,
       childAge: 7,
       themeId: 'space',
+      date: '2027-03-27',
+      durationMin: 1200,
       inviteNote: LONGEST_NOTE.slice(0, 130),
     }),
     pages: [1, 8, 2, 6, 2, 10, 2],

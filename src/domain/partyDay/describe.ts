@@ -1,4 +1,5 @@
 import { formatClock, formatMinutes, type TimeFormat } from '@/domain/calendar';
+import { clockChange } from '@/domain/runSheet/clockChange';
 import { stageOf } from '@/domain/runSheet/steps';
 import { counted } from '@/domain/words';
 
@@ -38,7 +39,8 @@ export function slackLine(
     current && timetable.slice(index).find(({ step }) => stageOf(step) !== stageOf(current.step));
   if (!fixed) return 'This is the last step';
 
-  const time = wallClock(fixed.from, timeFormat);
+  const change = clockChange(current.from, fixed.from);
+  const time = wallClock(fixed.from, timeFormat) + (change ? `, after ${change}` : '');
   const isPickup = stageOf(fixed.step) === 'pickup';
   const extra = extraMinutesFor(timetable, index);
   if (extra === EXTRA_MINUTES)

@@ -3,8 +3,7 @@ import { byName, withReply } from '@/domain/guests/headcount';
 import { patchRecord, type Plan } from '@/domain/plan';
 import type { Guest } from '@/domain/records/guest';
 import type { RunStep } from '@/domain/records/runStep';
-import { sourceOf } from '@/domain/runSheet/layout';
-import { servesFood } from '@/domain/runSheet/steps';
+import { needsDietaryCheck } from '@/domain/runSheet/steps';
 import { listed } from '@/domain/words';
 
 const MOST_NAMED = 4;
@@ -44,7 +43,7 @@ function named(guests: readonly Guest[]): string {
 
 /** Whose needs to check, in a step with a meal or the cake. */
 export function dietaryLine(guests: readonly Guest[], step: RunStep): string | undefined {
-  if (!servesFood(step) && step.source !== sourceOf('cake')) return undefined;
+  if (!needsDietaryCheck(step)) return undefined;
   const mayBeHere = guests.filter((guest) => guest.rsvp !== 'no' || guest.arrived);
   const children = mayBeHere.filter(hasDietaryNeed);
   return children.length > 0 ? `Check dietary needs for ${named(children)}.` : undefined;

@@ -72,6 +72,14 @@ describe('the clock', () => {
     expect(timetableOf(lateFilm)[11].from).toBe(Date.parse(pickup));
   });
 
+  test('the evening warns that the clocks change before pickup, and the morning does not', () => {
+    const timetable = timetableOf(sleepover('2027-03-27'));
+    expect(slackLine(timetable, 9, '24h')).toBe(
+      'Pickup stays at 10:00, after the clocks go forward',
+    );
+    expect(slackLine(timetable, 10, '24h')).toBe('No more slack before pickup at 10:00');
+  });
+
   test('moving on in the repeated hour happens at that very moment', () => {
     const now = new Date('2027-10-31T01:30Z');
     const plan = moveOn(sleepover('2027-10-30'), now);

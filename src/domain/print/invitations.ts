@@ -5,8 +5,10 @@ import { personalised } from '@/domain/messages/wording';
 import { artOf } from '@/domain/packs/catalogue';
 import type { Pack } from '@/domain/packs/schema';
 import { partyTitle, timeRange } from '@/domain/party/describe';
+import { isOvernight } from '@/domain/party/timing';
 import type { Guest } from '@/domain/records/guest';
 import type { Party } from '@/domain/records/party';
+import { clockChangeNotice } from '@/domain/runSheet/clockChange';
 
 import { timesOver } from './counting';
 import { fitted } from './fit';
@@ -21,8 +23,9 @@ const ON_A_PAGE = 2;
 
 function details({ party, today, timeFormat }: Occasion): Markup {
   const replyBy = rsvpByToQuote(party, today);
+  const clocks = clockChangeNotice(party);
   const place = party.venueName.replace(/,?\s*\n\s*/g, ', ');
-  return markup`<div class="details"><p class="title day">${formatDay(party.date, 'long')}</p><b>${timeRange(party, timeFormat)}</b>
+  return markup`<div class="details"><p class="title day">${formatDay(party.date, 'long')}</p><b>${isOvernight(party) && 'Sleepover from '}${timeRange(party, timeFormat)}</b>${clocks && markup`<p class="clocks">${clocks}</p>`}
 ${place ? fitted(place, { width: WIDTH - 4, height: 18, size: 4.6 }) : markup`<p class="write">Where ${blank(80)}</p>`}</div>
 ${party.inviteNote && fitted(party.inviteNote, { width: WIDTH, height: 24, size: 3.8 })}
 <div class="reply"><b>Please reply ${replyBy && `by ${formatDay(replyBy)} `}to ${blank(50)}</b><p class="soft">Tell us about any allergies or dietary needs.</p></div>`;
@@ -51,6 +54,7 @@ export function invitations(occasion: Occasion, guests: Guest[]): Artwork {
 .guest{font-size:5.5mm;font-weight:600}
 .details{padding:3mm;border-radius:4mm;background:var(--wash);font-size:5mm}
 .day{font-size:6.5mm}
+.clocks{font-size:3.4mm}
 .write{margin-top:4mm;font-size:4.2mm}
 .reply{font-size:3.6mm;line-height:1.6}`,
   };

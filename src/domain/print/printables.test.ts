@@ -8,6 +8,7 @@ import { THEMES } from '@/domain/packs/catalogue';
 import { listPrintout } from './listPrintout';
 import { sceneOf } from './placemat';
 import { type PrintableId, PRINTABLES, printoutOf } from './printables';
+import { runSheetPrintout } from './runSheet';
 
 function bodyOf(id: PrintableId, plan = aBusyPlan()) {
   const guests = PRINTABLES[id].naming?.guests(plan) ?? [];
@@ -20,6 +21,27 @@ test('every theme and style has a colouring scene', () => {
     [undefined, ...subStyles].map((style) => sceneOf({ themeId: id, subStyleId: style?.id })),
   );
   expect(scenes.filter((scene) => !existsSync(`assets/scenes/${scene}.svg`))).toEqual([]);
+});
+
+const sleepover = aBusyPlan({
+  childAge: 11,
+  date: '2027-03-27',
+  startTime: '17:00',
+  durationMin: 1020,
+});
+
+test('an invitation says that it is to a sleepover, and that the clocks change', () => {
+  expect(bodyOf('invitation', sleepover)).toMatch(
+    /Sleepover from 17:00 to Sun 10:00.*The clocks go forward that night/,
+  );
+  expect(bodyOf('invitation')).not.toMatch(/Sleepover|clocks/);
+});
+
+test('the run sheet gives a short night its real length, and the cake its dietary check', () => {
+  const rows = runSheetPrintout(sleepover, '24h').body.html.split('class="row"');
+  const rowOf = (title: string) => rows.find((row) => row.includes(title));
+  expect(rowOf('Lights out')).toMatch(/The clocks go forward.*>9 h 30 min/);
+  expect(rowOf('Cake and singing')).toContain('Check dietary needs: Amara and Dev');
 });
 
 test('a toddler gets a trail to follow, and an older child a maze', () => {

@@ -1,10 +1,12 @@
-import { formatDay, formatMinutes, type TimeFormat } from '@/domain/calendar';
+import { formatDay, type TimeFormat } from '@/domain/calendar';
 import { childrenToCheck } from '@/domain/guests/headcount';
 import { artOf } from '@/domain/packs/catalogue';
 import { partyTitle, timeAt, timeRange, venueLine } from '@/domain/party/describe';
+import { lengthLabel } from '@/domain/partyDay/describe';
 import type { Plan } from '@/domain/plan';
-import { driftMessage, stagedSteps } from '@/domain/runSheet/describe';
-import { servesFood } from '@/domain/runSheet/steps';
+import { clockChangeNotice } from '@/domain/runSheet/clockChange';
+import { driftMessage, notesOf, stagedSteps } from '@/domain/runSheet/describe';
+import { needsDietaryCheck } from '@/domain/runSheet/steps';
 import { dotted, listed } from '@/domain/words';
 
 import { listPrintout } from './listPrintout';
@@ -24,17 +26,17 @@ export function runSheetPrintout(plan: Plan, timeFormat: TimeFormat): Printout {
       venueLine(party),
     ),
     art: artOf(party)[0],
-    footnote: driftMessage(plan),
+    footnote: dotted(driftMessage(plan), clockChangeNotice(party)),
     sections: stagedSteps(plan).map(([heading, steps]) => ({
       heading,
-      rows: steps.map((step) => ({
+      rows: steps.map((live) => ({
         tick: false,
-        lead: timeAt(party, step.offsetMin, timeFormat),
-        art: step.art,
-        text: step.title,
-        detail: step.notes,
-        warning: servesFood(step) ? dietary : undefined,
-        trailing: formatMinutes(step.durationMin),
+        lead: timeAt(party, live.step.offsetMin, timeFormat),
+        art: live.step.art,
+        text: live.step.title,
+        detail: notesOf(live),
+        warning: needsDietaryCheck(live.step) ? dietary : undefined,
+        trailing: lengthLabel(live),
       })),
     })),
   });

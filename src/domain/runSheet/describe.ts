@@ -1,19 +1,26 @@
 import { formatMinutes } from '@/domain/calendar';
 import type { Craft, Game, Pack } from '@/domain/packs/schema';
+import { type LiveStep, plannedTimetable } from '@/domain/partyDay/timetable';
 import type { Plan } from '@/domain/plan';
 import type { RunStep } from '@/domain/records/runStep';
-import { capitalised, listed } from '@/domain/words';
+import { capitalised, dotted, listed } from '@/domain/words';
 
+import { clockChange } from './clockChange';
 import { runSheetDrift } from './edit';
-import { orderedSteps, stageOf } from './steps';
+import { stageOf } from './steps';
 
 const STAGE_LABELS = { ready: 'Getting ready', party: 'The party', pickup: 'Home time' };
 
-export function stagedSteps(plan: Plan): [heading: string, steps: RunStep[]][] {
+export function stagedSteps(plan: Plan): [heading: string, steps: LiveStep[]][] {
   return Object.entries(STAGE_LABELS).map(([stage, heading]) => [
     heading,
-    orderedSteps(plan).filter((step) => stageOf(step) === stage),
+    plannedTimetable(plan).filter(({ step }) => stageOf(step) === stage),
   ]);
+}
+
+/** A step's notes, and why its length differs from its clock times when it does. */
+export function notesOf({ step, from, to }: LiveStep): string {
+  return dotted(step.notes, capitalised(clockChange(from, to) ?? ''));
 }
 
 export function ideaOfStep(pack: Pack, step: RunStep): Game | Craft | undefined {

@@ -2,6 +2,8 @@ import { sortedBy } from '@/domain/lists';
 import type { Plan } from '@/domain/plan';
 import type { RunStep, StepField } from '@/domain/records/runStep';
 
+import { sourceOf } from './layout';
+
 export const MIN_STEP_MINUTES = 5;
 export const READY_MINUTES = 120;
 
@@ -10,9 +12,13 @@ export function stageOf(step: Pick<RunStep, 'order'>): 'ready' | 'party' | 'pick
   return step.order === 12 ? 'pickup' : 'party';
 }
 
-/** Whether a meal is served in this step, so that dietary needs belong beside it. */
 export function servesFood(step: RunStep): boolean {
   return step.hasMeal === true;
+}
+
+/** Dietary needs belong beside every meal, and the cake. */
+export function needsDietaryCheck(step: RunStep): boolean {
+  return servesFood(step) || step.source === sourceOf('cake');
 }
 
 export function orderedSteps(plan: Pick<Plan, 'runSteps'>): RunStep[] {

@@ -11,11 +11,13 @@ import { Section } from '@/components/Section';
 import { formatDay } from '@/domain/calendar';
 import { childrenToCheck } from '@/domain/guests/headcount';
 import { timeAt } from '@/domain/party/describe';
+import { lengthLabel } from '@/domain/partyDay/describe';
 import { runSheetPrintout } from '@/domain/print/runSheet';
 import type { RunStep } from '@/domain/records/runStep';
-import { driftMessage, ideaOfStep, stagedSteps } from '@/domain/runSheet/describe';
+import { clockChangeNotice } from '@/domain/runSheet/clockChange';
+import { driftMessage, ideaOfStep, notesOf, stagedSteps } from '@/domain/runSheet/describe';
 import { refitRunSheet } from '@/domain/runSheet/edit';
-import { READY_MINUTES, servesFood } from '@/domain/runSheet/steps';
+import { needsDietaryCheck, READY_MINUTES } from '@/domain/runSheet/steps';
 
 import { StepRow } from './StepRow';
 import { StepSheet } from './StepSheet';
@@ -49,6 +51,7 @@ export function RunSheetScreen(): ReactElement {
   const { edit, formats, readOnly } = useDesk();
   const [opened, setOpened] = useState<RunStep>();
   const drift = driftMessage(plan);
+  const clocks = clockChangeNotice(party);
   const dietary = childrenToCheck(plan.guests).length;
   const [first, pickup] = [-READY_MINUTES, party.durationMin].map((offset) =>
     timeAt(party, offset, formats.time),
@@ -74,15 +77,18 @@ export function RunSheetScreen(): ReactElement {
         )
       }
     >
+      {clocks && <Callout tone="accent" icon="clock" message={clocks} />}
       {stagedSteps(plan).map(([heading, steps]) => (
         <Section key={heading} title={heading}>
           <Card>
-            {steps.map((step) => (
+            {steps.map((live) => (
               <StepRow
-                key={step.id}
-                step={step}
+                key={live.step.id}
+                step={live.step}
+                notes={notesOf(live)}
+                lasts={lengthLabel(live)}
                 party={party}
-                dietary={servesFood(step) ? dietary : 0}
+                dietary={needsDietaryCheck(live.step) ? dietary : 0}
                 onOpen={setOpened}
               />
             ))}

@@ -6,7 +6,7 @@ import { Art } from '@/components/Art';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useRoom } from '@/components/useRoom';
-import { formatClock, formatMinutes } from '@/domain/calendar';
+import { formatClock } from '@/domain/calendar';
 import { otherWeekday } from '@/domain/party/describe';
 import { clockAt, type Timing } from '@/domain/party/timing';
 import type { RunStep } from '@/domain/records/runStep';
@@ -16,19 +16,21 @@ const CLOCK_WIDTH = { '24h': 46, '12h': 72 };
 
 type Props = {
   step: RunStep;
+  notes: string;
+  lasts: string;
   party: Timing;
   /** How many children have dietary needs, for a step that serves food. */
   dietary: number;
   onOpen: (step: RunStep) => void;
 };
 
-export function StepRow({ step, party, dietary, onOpen }: Props): ReactElement {
+export function StepRow({ step, notes, lasts, party, dietary, onOpen }: Props): ReactElement {
   const { formats, readOnly } = useDesk();
   const weekday = otherWeekday(party, step.offsetMin);
   const narrow = useRoom() - CLOCK_WIDTH[formats.time] < 310;
   const length = (
     <Text variant="small" tone="soft">
-      {formatMinutes(step.durationMin)}
+      {lasts}
     </Text>
   );
 
@@ -50,7 +52,7 @@ export function StepRow({ step, party, dietary, onOpen }: Props): ReactElement {
         </>
       }
       title={step.title}
-      subtitle={step.notes}
+      subtitle={notes}
       value={!narrow && length}
       onPress={readOnly && !step.ideaId ? undefined : () => onOpen(step)}
     >
