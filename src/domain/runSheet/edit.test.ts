@@ -79,7 +79,7 @@ describe('edits outlive other changes', () => {
     expect(plan.runSteps.slice(6, 9).map((step) => step.title)).toEqual([
       'Dinner and cake',
       'Magician',
-      'Pyjamas and a film',
+      'Riddles, then pyjamas and a film',
     ]);
     expect(linesOf(plan).slice(9, 11)).toEqual([
       '22:00 Lights out 630',

@@ -7,17 +7,25 @@ import type { Plan } from '@/domain/plan';
 
 import type { Role } from './layout';
 
-export const GAME_ROLES: readonly Role[] = ['game', 'play', 'calm'];
+export const GAME_ROLES: readonly Role[] = ['game', 'play', 'calm', 'film'];
+
+/** What a game must leave of the film's step, for pyjamas and the film itself. */
+const FILM_MINUTES = 100;
 
 type GameStep = { role: Role; suggestedMin: number; isFree: boolean };
 
+function followsFood({ role }: GameStep): boolean {
+  return role === 'calm' || role === 'film';
+}
+
 /** Only a calm game follows food. Before it, a calm game will do when no lively one is left. */
 function canHold(step: GameStep, game: Game): boolean {
-  return step.role !== 'calm' || game.energy === 'calm';
+  if (step.role === 'film' && step.suggestedMin - game.minutes < FILM_MINUTES) return false;
+  return !followsFood(step) || game.energy === 'calm';
 }
 
 function hasRightEnergy(step: GameStep, game: Game): boolean {
-  return (step.role === 'calm') === (game.energy === 'calm');
+  return followsFood(step) === (game.energy === 'calm');
 }
 
 function bestFor(step: GameStep, pack: Pack, games: readonly Game[]): Game | undefined {
@@ -33,15 +41,15 @@ function bestFor(step: GameStep, pack: Pack, games: readonly Game[]): Game | und
 }
 
 /**
- * Gives the steps their games, the parent's choices first, and none twice. `spare` is the first
- * chosen game that found no step.
+ * Gives the steps their games, the parent's choices first, and none twice. `spare` holds the
+ * chosen games that found no step.
  */
 export function placeGames(
   plan: Plan,
   pack: Pack,
   steps: readonly GameStep[],
   takenIds: readonly (string | undefined)[],
-): { placed: ReadonlyMap<Role, Game>; spare?: Game } {
+): { placed: ReadonlyMap<Role, Game>; spare: Game[] } {
   const { party } = plan;
   const chosen = chosenFrom(plan, pack.games);
   const suitable = forParty(party, pack.games).filter(
@@ -51,7 +59,7 @@ export function placeGames(
   const placed = new Map<Role, Game>();
   const taken = new Set(takenIds);
   const left = (games: readonly Game[]): Game[] => games.filter(({ id }) => !taken.has(id));
-  const calmFirst = sortedBy(steps, ({ role }) => Number(role !== 'calm'));
+  const calmFirst = sortedBy(steps, (step) => Number(!followsFood(step)));
   const fill = (pick: (step: GameStep) => Game | undefined): void => {
     for (const step of calmFirst.filter(({ role }) => !placed.has(role))) {
       const game = pick(step);
@@ -61,10 +69,10 @@ export function placeGames(
     }
   };
 
-  fill((step) => left(chosen).find((game) => hasRightEnergy(step, game)));
+  fill((step) => left(chosen).find((game) => canHold(step, game) && hasRightEnergy(step, game)));
   fill((step) => left(chosen).find((game) => canHold(step, game)));
   fill((step) =>
     step.role === 'play' && step.isFree ? undefined : bestFor(step, pack, left(suitable)),
   );
-  return { placed, spare: left(chosen)[0] };
+  return { placed, spare: left(chosen) };
 }

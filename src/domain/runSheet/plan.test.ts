@@ -1,6 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
-import { aGame, aSheet, linesOf, plainPack, stepOf } from '#test/support/runSheets';
+import { PACK_IDS, packOf } from '#test/support/builders';
+import {
+  aGame,
+  aSheet,
+  expectWholeSheet,
+  linesOf,
+  plainPack,
+  stepOf,
+} from '#test/support/runSheets';
 import { setMark } from '@/domain/ideas/choices';
 import type { Plan } from '@/domain/plan';
 
@@ -110,7 +118,7 @@ describe('an overnight party', () => {
       '18:00 Hunt 30',
       '18:30 Dinner 45',
       '19:15 Cake and singing 15',
-      '19:30 Pyjamas and a film 150',
+      '19:30 Whispers, then pyjamas and a film 150',
       '22:00 Lights out 630',
       'Sun 08:30 Breakfast and packing up 90',
     ]);
@@ -130,7 +138,7 @@ describe('an overnight party', () => {
     expect(partyLines({ childAge: 10, durationMin: 1440 }).slice(2)).toEqual([
       '15:00 Hunt, then free time 225',
       '18:45 Dinner and cake 45',
-      '19:30 Pyjamas and a film 150',
+      '19:30 Whispers, then pyjamas and a film 150',
       '22:00 Lights out 630',
       'Sun 08:30 Breakfast 45',
       'Sun 09:15 Free time, lunch and party bags 285',
@@ -151,8 +159,49 @@ describe('games and crafts', () => {
   test('a third lively choice is named as the spare', () => {
     const plan = choose(aSheet(), 'relay', 'stomp', 'hunt');
     expect(gamesOf(plan)).toEqual(['Relay', 'Stomp', 'Whispers']);
-    expect(stepOf(plan, 'game').notes).toBe('Spare: Hunt');
+    expect(stepOf(plan, 'game').notes).toBe('If there is time: Hunt');
   });
+
+  test('a sleepover names every chosen game and craft, with a calm game before the film', () => {
+    const [signature, other] = plainPack.crafts;
+    const sleepover = aSheet({ childAge: 11, startTime: '17:00', durationMin: 1020 });
+    const plan = choose(sleepover, 'relay', 'riddles', 'stomp', 'whispers', signature.id, other.id);
+    expect(stepOf(plan, 'game')).toMatchObject({
+      title: 'Relay',
+      notes: 'If there is time: Stomp and Whispers',
+    });
+    expect(stepOf(plan, 'film')).toMatchObject({
+      title: 'Riddles, then pyjamas and a film',
+      ideaId: 'riddles',
+    });
+    expect(stepOf(plan, 'craft').title).toBe(other.title);
+    expect(stepOf(plan, 'craft').notes).toContain(`If there is time: ${signature.title}`);
+  });
+
+  test('a game never crowds out the film', () => {
+    const plan = choose(aSheet({ childAge: 6, startTime: '17:00', durationMin: 1020 }), 'riddles');
+    expect(stepOf(plan, 'film').title).toBe('Pyjamas and a film');
+    expect(stepOf(plan, 'game').title).toBe('Riddles');
+  });
+
+  test.each(PACK_IDS)(
+    'choosing all that %s has names each once, in notes that can be stored',
+    (themeId) => {
+      const pack = packOf(themeId);
+      const ideas = [...pack.games, ...pack.crafts].filter(({ subStyleId }) => !subStyleId);
+      const plan = planRunSheet(
+        ideas.reduce((next, { id }) => setMark(next, 'games', id, true), aSheet({ themeId }, pack)),
+        pack,
+      );
+      expectWholeSheet(plan);
+      for (const { id, title } of ideas) {
+        expect(
+          plan.runSteps.filter((step) => step.ideaId === id || step.notes.includes(title)),
+          title,
+        ).toHaveLength(1);
+      }
+    },
+  );
 
   test('a second choice opens the free play', () => {
     const plan = choose(aSheet({ childAge: 2 }), 'relay', 'stomp');

@@ -55,10 +55,12 @@ export function planRunSheet(plan: Plan, pack: Pack): Plan {
     const isOwn = ({ id }: { id: string }): boolean => id === current?.ideaId;
     const ideas = isRenamed(current)
       ? { craft: pack.crafts.find(isOwn), game: pack.games.find(isOwn) }
-      : { craft, game: placed.get(role), spareGame: role === 'game' ? spare : undefined };
+      : { craft, game: placed.get(role) };
+    const crafts = role === 'craft' ? chosenFrom(plan, pack.crafts) : [];
+    const spares = role === 'game' ? spare : crafts.filter(({ id }) => id !== ideas.craft?.id);
     return {
       ...generatedFrom(party, sourceOf(role)),
-      ...wordingFor(role, { ...sheet, ...span, ...ideas }),
+      ...wordingFor(role, { ...sheet, ...span, ...ideas, spares }),
       durationMin: span.minutes,
       fittedTo: fitKey(party),
     };

@@ -5,7 +5,7 @@ import { youngestAge } from '@/domain/party/ages';
 import { isOvernight } from '@/domain/party/timing';
 import type { Party } from '@/domain/records/party';
 import type { RunStep } from '@/domain/records/runStep';
-import { capitalised, listed, spelled } from '@/domain/words';
+import { capitalised, dotted, listed, spelled } from '@/domain/words';
 
 import { hasShortCraft, hourAt, isOlderParty, isToddlerParty, SHORT_CRAFT_MINUTES } from './hours';
 import type { Role } from './layout';
@@ -24,7 +24,8 @@ type Scene = {
   eatsAtCraft: boolean;
   craft?: Pick<Craft, 'id' | 'title' | 'art' | 'mess'>;
   game?: Game;
-  spareGame?: Game;
+  /** What the parent chose that has no step of its own. */
+  spares: readonly (Game | Craft)[];
 };
 
 function say(title: string, art: string, notes = ''): Wording {
@@ -103,12 +104,11 @@ function freeTime(scene: Scene, opener?: string, closers: readonly string[] = []
 
 /** `classic` stands in when the pack has no game left that suits the party. */
 function playing(scene: Scene, classic: Wording): Wording {
-  const { game, spareGame, isFree, minutes } = scene;
+  const { game, isFree, minutes } = scene;
   if (!game) return isFree ? freeTime(scene) : classic;
   const notes = game.minutes > minutes ? 'Just one quick round' : classic.notes;
   return {
     ...(isFree ? freeTime(scene, game.title) : { title: game.title, notes }),
-    ...(spareGame && { notes: `Spare: ${spareGame.title}` }),
     art: game.art,
     ideaId: game.id,
   };
@@ -124,6 +124,15 @@ function eating({ party, roles, mealOffset, eatsAtCraft }: Scene): Wording {
   const notes =
     youngestAge(party) < 5 ? 'All sitting down, with an adult watching' : 'Wash hands first';
   return { ...say(hasCake ? `${title} and cake` : title, art, notes), hasMeal: true };
+}
+
+function film({ minutes, game }: Scene): Wording {
+  const watching = minutes < 90 ? 'pyjamas and a short film' : 'pyjamas and a film';
+  const title = game ? `${game.title}, then ${watching}` : capitalised(watching);
+  return {
+    ...say(title, '1f3ac', 'Brush teeth when the credits roll'),
+    ...(game && { ideaId: game.id }),
+  };
 }
 
 function breakfast({ roles, minutes }: Scene): Wording {
@@ -175,12 +184,7 @@ const WORDINGS: Record<Role, (scene: Scene) => Wording> = {
         : say('Twenty questions', '1f914')),
       notes: 'Something quiet after the food',
     }),
-  film: ({ minutes }) =>
-    say(
-      minutes < 90 ? 'Pyjamas and a short film' : 'Pyjamas and a film',
-      '1f3ac',
-      'Brush teeth when the credits roll',
-    ),
+  film,
   sleep: () => say('Lights out', '1f319', 'Show them where to find you at night'),
   breakfast,
   bags: (scene) =>
@@ -196,5 +200,7 @@ const WORDINGS: Record<Role, (scene: Scene) => Wording> = {
 };
 
 export function wordingFor(role: Role, scene: Scene): Wording {
-  return WORDINGS[role](scene);
+  const wording = WORDINGS[role](scene);
+  const spares = listed(scene.spares.map(({ title }) => title));
+  return { ...wording, notes: dotted(wording.notes, spares && `If there is time: ${spares}`) };
 }
