@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { aBusyPlan } from '#test/support/plans';
+import { aGuest } from '#test/support/builders';
+import { aBusyPlan, aPlan } from '#test/support/plans';
 
 import { expect, test } from './app';
 
@@ -123,6 +124,16 @@ test('the register has needs and contacts, and ticks in a child who had said no'
 
   await page.reload();
   await expect(app.text('Finn is still to be collected.')).toBeVisible();
+});
+
+test('an unused register counts no one as collected, and shows a bare number once', async ({
+  app,
+}) => {
+  const guests = [aGuest('Bea', { rsvp: 'yes', contactNote: '07700 900124' })];
+  await app.open(MODE, { ...at('14:01:00'), plans: [aPlan({}, { guests })] });
+  await app.button('1 guest').click();
+  await expect(app.text('07700 900124')).toHaveCount(1);
+  await expect(app.sheet).toContainText(/Collected0(?! of)/);
 });
 
 test('leaving asks first after a deep link', async ({ app }) => {

@@ -7,6 +7,7 @@ import { DietaryFlag } from '@/blocks/Warnings';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Tick } from '@/components/Tick';
+import { saysMoreThanContacts } from '@/domain/contacts';
 import { dietaryNote, hasDietaryNeed } from '@/domain/dietary/guest';
 import { RSVP_LABELS } from '@/domain/guests/headcount';
 import { markArrived, markCollected } from '@/domain/partyDay/register';
@@ -24,7 +25,7 @@ export function RegisterRow({ guest }: { guest: Guest }): ReactElement {
   const details = dotted(
     guest.rsvp !== 'yes' && `RSVP: ${RSVP_LABELS[guest.rsvp]}`,
     guest.siblings > 0 && `With ${counted(guest.siblings, 'sibling')}`,
-    guest.contactNote,
+    saysMoreThanContacts(guest.contactNote) && guest.contactNote,
   );
 
   return (

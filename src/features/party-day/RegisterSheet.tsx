@@ -38,7 +38,7 @@ export function RegisterSheet({ onClose }: { onClose: () => void }): ReactElemen
           art="1f44b"
           figures={[
             { label: 'Arrived', value: `${arrived} of ${attending(guests).length}` },
-            { label: 'Collected', value: `${collected} of ${arrived}` },
+            { label: 'Collected', value: arrived > 0 ? `${collected} of ${arrived}` : '0' },
           ]}
         />
       )}
