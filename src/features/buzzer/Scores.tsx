@@ -21,7 +21,7 @@ function NoTeams(): ReactElement {
   return (
     <Panel>
       <Art code="1f3c6" size={72} style={styles.trophy} />
-      <Text tone="soft" centred>
+      <Text tone="soft" centred style={styles.invitation}>
         {readOnly
           ? 'No scores were kept at this party.'
           : 'Start with two teams, name them and count their points round by round.'}
@@ -125,6 +125,7 @@ export function Scores(): ReactElement {
 
 const styles = StyleSheet.create({
   trophy: { alignSelf: 'center' },
+  invitation: { marginBottom: space.sm },
   rounds: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   round: { flex: 1 },
   leader: { paddingVertical: space.md },
