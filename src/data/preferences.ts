@@ -1,7 +1,6 @@
-import { getCalendars, getLocales } from 'expo-localization';
-
 import type { TimeFormat } from '@/domain/calendar';
 import { CURRENCIES, type Currency } from '@/domain/money/currencies';
+import { uses24HourClock, whereabouts } from '@/native/locale';
 
 import { useStored } from './appStore';
 
@@ -10,7 +9,7 @@ const REGIONS: Partial<Record<Currency, string>> = {
   EUR: 'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK',
 };
 
-const [locale] = getLocales();
+const locale = whereabouts();
 
 export const deviceLocale = locale.languageTag;
 
@@ -30,10 +29,7 @@ export function usePreferredCurrency(): Currency {
 }
 
 function readDeviceTimeFormat(): TimeFormat {
-  // Browsers do not give the clock setting, only the locale.
-  uses24Hours ??=
-    getCalendars()[0].uses24hourClock ??
-    !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12;
+  uses24Hours ??= uses24HourClock();
   return uses24Hours ? '24h' : '12h';
 }
 

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { whereabouts } from '@/native/locale';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { create } from 'zustand';
@@ -20,7 +20,7 @@ import { OutputButtons } from './OutputButtons';
 import { usePrintJob } from './usePrintJob';
 
 /** The choice carries from one preview to the next. */
-const usePaper = create(() => ({ paper: paperOfRegion(getLocales()[0].regionCode) }));
+const usePaper = create(() => ({ paper: paperOfRegion(whereabouts().regionCode) }));
 
 function choosePaper(paper: Paper): void {
   usePaper.setState({ paper });
