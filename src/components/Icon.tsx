@@ -4,9 +4,7 @@ import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconBellRinging from '@tabler/icons-react-native/IconBellRinging';
 import IconBulb from '@tabler/icons-react-native/IconBulb';
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
-import IconCamera from '@tabler/icons-react-native/IconCamera';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
@@ -34,7 +32,6 @@ import IconSettings from '@tabler/icons-react-native/IconSettings';
 import IconShoppingCart from '@tabler/icons-react-native/IconShoppingCart';
 import IconSparkles from '@tabler/icons-react-native/IconSparkles';
 import IconStar from '@tabler/icons-react-native/IconStar';
-import IconStarFilled from '@tabler/icons-react-native/IconStarFilled';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import IconWallet from '@tabler/icons-react-native/IconWallet';
@@ -50,7 +47,6 @@ const GLYPHS = {
   bell: IconBellRinging,
   budget: IconWallet,
   calendar: IconCalendar,
-  camera: IconCamera,
   cart: IconShoppingCart,
   check: IconCheck,
   checklist: IconListCheck,
@@ -59,7 +55,6 @@ const GLYPHS = {
   close: IconX,
   copy: IconCopy,
   delete: IconTrash,
-  down: IconChevronDown,
   edit: IconPencil,
   export: IconFileDownload,
   forward: IconChevronRight,
@@ -82,7 +77,6 @@ const GLYPHS = {
   settings: IconSettings,
   sparkles: IconSparkles,
   star: IconStar,
-  starFilled: IconStarFilled,
   swap: IconArrowsExchange,
   warning: IconAlertTriangle,
 };

@@ -6,8 +6,7 @@ import { LIMITS } from '@/domain/limits';
 export const id = v.pipe(v.string(), v.nonEmpty());
 export const wholeNumber = v.pipe(v.number(), v.safeInteger());
 export const count = v.pipe(wholeNumber, v.minValue(0));
-/** An amount in the minor units of the party's currency. */
-export const money = count;
+export const money = v.pipe(count, v.description("Minor units of the party's currency"));
 export const flag = v.optional(v.boolean(), false);
 
 export const title = v.pipe(v.string(), v.nonEmpty(), v.maxLength(LIMITS.titleLength));
