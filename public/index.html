@@ -39,5 +39,9 @@
   <body>
     <noscript>Bunting needs JavaScript. Please switch it on and reload.</noscript>
     <div id="root"></div>
+    <script>
+      // The first use of Intl is slow, so it is made while the bundle is still on its way.
+      setTimeout(() => new Intl.DateTimeFormat([], { hour: 'numeric' }), 50);
+    </script>
   </body>
 </html>

@@ -11,7 +11,7 @@ const languageTag = navigator.language.replace(/@.*/, '');
 export function whereabouts(): Whereabouts {
   return {
     languageTag,
-    regionCode: new Intl.Locale(languageTag).maximize().region ?? null,
+    regionCode: new Intl.Locale(languageTag).region ?? null,
     currencyCode: null,
   };
 }

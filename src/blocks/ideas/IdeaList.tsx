@@ -23,6 +23,8 @@ import { type Listed, markIdea } from './marking';
 
 type Entry = { heading: string; count: number } | IdeaRowFacts;
 
+/** FlashList draws twice this past the screen before its first paint. */
+const DRAW_AHEAD = 100;
 const STAYS_AT_TOP = { disabled: true };
 
 function entriesOf(
@@ -76,6 +78,7 @@ export function IdeaList({ groups, ...frame }: Props): ReactElement {
                 <IdeaRow {...item} onOpen={setOpened} />
               )
             }
+            drawDistance={DRAW_AHEAD}
             ListHeaderComponent={header}
             contentContainerStyle={contentStyle}
             maintainVisibleContentPosition={STAYS_AT_TOP}

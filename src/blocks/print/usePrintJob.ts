@@ -13,8 +13,8 @@ import {
   type Printout,
 } from '@/domain/print/printout';
 import { bundledBase64, bundledText } from '@/native/bundledFiles';
-import { FONT_FILES } from '@/native/fonts';
 import { FLAG_COLOURS, paletteFor } from '@/theme/colours';
+import { FONT_FILES } from '@/theme/fontFiles';
 import { FACES } from '@/theme/lettering';
 
 async function loadPicture(code: string): Promise<[string, string]> {
