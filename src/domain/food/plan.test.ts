@@ -71,3 +71,12 @@ test.each([
     title,
   ]);
 });
+
+test('adults get tea indoors, and a cold drink in the park', () => {
+  const drinks = (['hall', 'outdoor'] as const).map((venueType) =>
+    aPlan({ venueType, adults: 4 }).foodLines.filter(
+      ({ forAdults, unit }) => forAdults && unit === 'cup',
+    ),
+  );
+  expect(drinks).toMatchObject([[{ name: 'Tea for adults' }], [{ name: 'Juice for adults' }]]);
+});

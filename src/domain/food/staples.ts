@@ -140,6 +140,17 @@ export const STAPLES: Record<string, Staple> = {
     unit: 'cup',
     supplies: { 'tea-bags': 1, milk: 30 },
     meal: 'adults',
+    suits: ({ venueType }) => venueType !== 'outdoor',
+  },
+  'adult-cold-drinks': {
+    name: 'Juice for adults',
+    art: '1f9c3',
+    serving: 'Apple juice with as much water, kept in the cool box.',
+    each: 1.5,
+    unit: 'cup',
+    supplies: { 'apple-juice': 90 },
+    meal: 'adults',
+    suits: ({ venueType }) => venueType === 'outdoor',
   },
 };
 

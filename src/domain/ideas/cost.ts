@@ -33,11 +33,19 @@ export function packsFor(qty: number, packSize: number): number {
   return Math.ceil(qty / packSize);
 }
 
+/** Each supply once, with how much of it all these amounts come to. */
+export function mergeAmounts(amounts: readonly Amount[]): Amount[] {
+  const totals = new Map<Supply, number>();
+  for (const { supply, qty } of amounts) {
+    const soFar = totals.get(supply) ?? 0;
+    totals.set(supply, supply.reusable ? Math.max(soFar, qty) : soFar + qty);
+  }
+  return [...totals].map(([supply, qty]) => ({ supply, qty }));
+}
+
 /** The cost in whole packs, with the same supply merged and what most homes have left out. */
 export function costOfAmounts(amounts: readonly Amount[], currency: Currency): number {
-  const totals = new Map<Supply, number>();
-  for (const { supply, qty } of amounts) totals.set(supply, (totals.get(supply) ?? 0) + qty);
-  return sumOf([...totals], ([supply, qty]) =>
+  return sumOf(mergeAmounts(amounts), ({ supply, qty }) =>
     supply.atHome ? 0 : packsFor(qty, supply.packSize) * fromPence(supply.packCostMinor, currency),
   );
 }

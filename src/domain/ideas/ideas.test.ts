@@ -8,11 +8,12 @@ import { suitsAge } from '@/domain/party/ages';
 import { changeParty, firstPlan } from '@/domain/setup/replan';
 import { shoppingList } from '@/domain/shopping/list';
 
-import { amountsFor, formatQuantity } from './cost';
+import { amountsFor, formatQuantity, mergeAmounts } from './cost';
 import { ideaWarnings } from './describe';
 import { applyPicks, proposeTheRest } from './pickTheRest';
 import { chosenIdeas, shelfFor } from './shelves';
 import { isAgeHazard, suitsVenue } from './suitability';
+import { contentsOf } from './supplies';
 
 const AGES = Array.from({ length: 16 }, (_, n) => n + 1);
 const AT_LEAST = {
@@ -133,4 +134,22 @@ test("an idea's supplies scale to the party and give its warnings", () => {
   expect(ideaWarnings(aBusyPlan(), dinosaurs, dinosaurs.foods[0])).toEqual([
     'Gluten: check for Dev',
   ]);
+});
+
+test('ideas share their crayons, but not their bread', () => {
+  const amounts = ['crayons', 'bread'].flatMap((id) =>
+    [24, 12].map((qty) => ({ supply: dinosaurs.supplies.get(id)!, qty })),
+  );
+  expect(mergeAmounts(amounts).map(({ qty }) => qty)).toEqual([24, 36]);
+});
+
+test('a decoration rules out no diet, because nobody eats it', () => {
+  const decoration = {
+    ...dinosaurs.decorations.table[0],
+    supplies: [{ id: 'ham', qty: 1, per: 'party' as const }],
+  };
+  expect(contentsOf(dinosaurs, decoration).exclusions).toEqual([]);
+  expect(
+    contentsOf(dinosaurs, { ...dinosaurs.foods[0], supplies: decoration.supplies }).exclusions,
+  ).toEqual(['meat', 'pork']);
 });

@@ -19,7 +19,9 @@ export function contentsOf(pack: Pack, item: Idea | Filler): ItemContents {
   ];
   return {
     allergens: [...new Set(parts.flatMap((part) => part.allergens ?? []))],
-    exclusions: [...new Set(parts.flatMap((part) => part.exclusions ?? []))],
+    // Nobody eats a decoration, though a child may still touch its allergens.
+    exclusions:
+      'setupMinutes' in item ? [] : [...new Set(parts.flatMap((part) => part.exclusions ?? []))],
     hazards: [...new Set(parts.flatMap((part) => part.hazards ?? []))],
   };
 }

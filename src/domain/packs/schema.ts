@@ -41,6 +41,8 @@ export const supplySchema = v.strictObject({
   packCostMinor: count,
   /** Most homes have it, so it adds nothing to an idea's cost. */
   atHome: v.optional(v.literal(true)),
+  /** Ideas take turns with it, so a party needs only the most that any one of them does. */
+  reusable: v.optional(v.literal(true)),
   ...contents,
 });
 

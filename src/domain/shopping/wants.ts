@@ -1,4 +1,5 @@
 import { bagCount, packCostOf } from '@/domain/bags/cost';
+import { mergeAmounts } from '@/domain/ideas/cost';
 import type { ItemContents } from '@/domain/ideas/supplies';
 import { plannedUses, type Use } from '@/domain/ideas/uses';
 import { sumOf } from '@/domain/lists';
@@ -38,16 +39,15 @@ export function supplyUses(plan: Plan, pack: Pack): Use[] {
 
 /** Each of those supplies once. */
 export function supplyWants(plan: Plan, pack: Pack): Want[] {
-  const bySupply = new Map<Supply, Use[]>();
-  for (const use of supplyUses(plan, pack)) {
-    bySupply.set(use.supply, [...(bySupply.get(use.supply) ?? []), use]);
-  }
-  return [...bySupply].map(([supply, uses]) => ({
+  const uses = supplyUses(plan, pack);
+  return mergeAmounts(uses).map(({ supply, qty }) => ({
     ...supply,
     id: `supply:${supply.id}`,
     packCostMinor: fromPence(supply.packCostMinor, plan.party.currency),
-    qty: Math.ceil(sumOf(uses, ({ qty }) => qty)),
-    purposes: [...new Set(uses.map(({ purpose }) => purpose))],
+    qty: Math.ceil(qty),
+    purposes: [
+      ...new Set(uses.filter((use) => use.supply === supply).map(({ purpose }) => purpose)),
+    ],
   }));
 }
 
