@@ -90,7 +90,7 @@ export function Row({
       {chevron && <Icon name="forward" size={18} tone="soft" />}
     </>
   );
-  const main = [styles.main, stacked && styles.wrapping, stacked && styles.wide];
+  const main = [styles.main, stacked && [styles.wrapping, leading ? styles.wide : styles.whole]];
   const row = (
     <CardLine style={[styles.row, stacked && styles.wrapping]}>
       {leading}
@@ -139,6 +139,7 @@ const useStyles = paintedStyles((colours) => ({
   words: { flex: 1 },
   wrapping: { flexWrap: 'wrap' },
   wide: { minWidth: '66%' },
+  whole: { minWidth: '82%' },
   title: { maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },
   badged: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },

@@ -61,7 +61,7 @@ const useStyles = paintedStyles((colours) => ({
     alignItems: 'center',
     paddingHorizontal: space.lg,
   },
-  side: { flex: 1, minWidth: size.touch + space.sm, flexDirection: 'row', gap: space.sm },
-  end: { minWidth: size.touch * 2 + space.md, justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  side: { minWidth: size.touch, flexDirection: 'row', gap: space.sm },
+  end: { marginLeft: 'auto' },
+  title: { flex: 1, paddingHorizontal: space.sm, textAlign: 'center' },
 }));

@@ -17,7 +17,7 @@ function hasLapsed(offset: number, now: number): boolean {
   return offset <= 0 && now > 0;
 }
 
-export function nextTask(plan: Plan, today: Day = plan.party.date): Task | undefined {
+export function nextTask(plan: Plan, today: Day): Task | undefined {
   const now = daysBetween(plan.party.date, today);
   return inOrder(plan.tasks).find((task) => !task.done && !hasLapsed(task.dueOffsetDays, now));
 }

@@ -66,3 +66,10 @@ test('an archived invitation keeps the deadline that it went out with', () => {
     'by Wednesday 20 January',
   );
 });
+
+test('a sleepover says what to bring, and that the clocks change', () => {
+  const party = aParty({ date: '2027-03-27', startTime: '17:00', durationMin: 1020 });
+  expect(invitationMessage(party, packOf(), '2027-03-01', '24h')).toMatch(
+    /a toothbrush\. The clocks go forward.* Pickup is by the new time\./,
+  );
+});

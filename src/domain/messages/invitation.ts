@@ -1,6 +1,8 @@
 import { type Day, formatDay, type TimeFormat } from '@/domain/calendar';
 import type { Pack } from '@/domain/packs/schema';
+import { isOvernight } from '@/domain/party/timing';
 import type { Party } from '@/domain/records/party';
+import { clockChangeNotice } from '@/domain/runSheet/clockChange';
 
 import { rsvpByToQuote } from './rsvpBy';
 import { arrangements, messageOf, parentsStay, personalised } from './wording';
@@ -28,6 +30,16 @@ function outdoorsNote({ venueType, backupVenue }: Party): string {
   return `We will be outside, so dress for the weather.${backupVenue && `\nIf it pours: ${backupVenue}`}`;
 }
 
+function sleepoverNote(party: Party): string {
+  if (!isOvernight(party)) return '';
+  return [
+    'It is a sleepover, so please bring a sleeping bag, pyjamas and a toothbrush.',
+    clockChangeNotice(party),
+  ]
+    .join(' ')
+    .trim();
+}
+
 export function invitationMessage(
   party: Party,
   pack: Pack,
@@ -37,6 +49,7 @@ export function invitationMessage(
   return messageOf(
     personalised(pack.wording.openings[openingIndex(party, pack)] ?? '', party),
     `${occasion(party)}\n${arrangements(party, timeFormat)}`,
+    sleepoverNote(party),
     outdoorsNote(party),
     parentsStay(party) ? 'Grown-ups, please stay and join in.' : '',
     party.inviteNote,

@@ -17,7 +17,7 @@ export function messageOf(...paragraphs: string[]): string {
   return paragraphs.map(wholeCharacters).filter(Boolean).join('\n\n');
 }
 
-export function placeOf(party: Party): string {
+function placeOf(party: Party): string {
   return party.venueName || `${venueLine(party)} (address to follow)`;
 }
 

@@ -7,6 +7,7 @@ import { countOf } from '@/domain/lists';
 import type { Pack } from '@/domain/packs/schema';
 import { capacityWarning } from '@/domain/party/capacity';
 import type { Plan } from '@/domain/plan';
+import { clockChangeNotice } from '@/domain/runSheet/clockChange';
 import { runSheetDrift } from '@/domain/runSheet/edit';
 import { shoppingList } from '@/domain/shopping/list';
 import { roomAfter } from '@/domain/shopping/room';
@@ -65,6 +66,10 @@ function beforeTheDay(plan: Plan, pack: Pack): Concern[] {
     ...when(short, {
       tool: 'venue-advisor',
       message: `Ask ${counted(short, 'more adult')} to help`,
+    }),
+    ...when(clockChangeNotice(party), {
+      tool: 'run-sheet',
+      message: 'The clocks change during the party',
     }),
     ...when(unpaid, { tool: 'suppliers', message: `${counted(unpaid, 'deposit')} still to pay` }),
   ];

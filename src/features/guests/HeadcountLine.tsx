@@ -24,8 +24,8 @@ export function HeadcountLine(): ReactElement {
   return (
     <View style={styles.line}>
       <Text variant="small" tone="soft" style={styles.words}>
-        Planned for {plan.party.guestCount}. The list comes to {listHeadcount(plan.guests)}, with
-        siblings.
+        Planned for {plan.party.guestCount}. The list comes to {listHeadcount(plan.guests)}
+        {plan.guests.some(({ siblings }) => siblings > 0) ? ', with siblings.' : '.'}
       </Text>
       {guestCount !== undefined && !readOnly && (
         <TagButton label={`Update to ${guestCount}`} onPress={update} />

@@ -26,8 +26,8 @@ import { useFromClock } from '@/native/clock';
 import { Accent } from '@/theme/Accent';
 import { space } from '@/theme/metrics';
 
-function progressLine(plan: Plan, done: number): string {
-  const next = nextTask(plan);
+function progressLine(plan: Plan, done: number, today: Day): string {
+  const next = nextTask(plan, today);
   if (done === 0 && next) return `Next: ${next.title}`;
   const { guests, tasks } = plan;
   return dotted(
@@ -68,7 +68,7 @@ export function PartyCard({ plan, today }: { plan: Plan; today: Day }): ReactEle
             <Meter label="Tasks done" value={done} max={plan.tasks.length} />
           </View>
           <Text variant="small" tone="soft" style={styles.progress}>
-            {progressLine(plan, done)}
+            {progressLine(plan, done, today)}
           </Text>
         </Tap>
         {onTheDay && (

@@ -33,11 +33,11 @@ export function HubScreen(): ReactElement {
   const onTheDay = useFromClock((now) => isDayLive(plan, now));
   const drawn = useGradually(TOOL_GROUPS.length, 2);
   const [lead, , companion] = artOf(party);
-  const next = nextTask(plan);
+  const next = nextTask(plan, today);
   const hours = timeRange(party, formats.time);
-  const when = readOnly
-    ? [formatDay(party.date, 'withYear'), hours]
-    : [dotted(formatDay(party.date), hours)];
+  const day = formatDay(party.date, readOnly ? 'withYear' : 'short');
+  // Hours with a space in them would wrap midway beside the date.
+  const when = readOnly || hours.includes(' ') ? [day, hours] : [dotted(day, hours)];
 
   return (
     <Screen

@@ -30,7 +30,7 @@ export function PlaceFields({ form, currency }: Props): ReactElement {
         <Card>
           <StepperField
             label="Guests"
-            hint="Children to plan for"
+            hint="Children to feed and give a bag"
             min={1}
             max={LIMITS.guestCount}
             {...form.field('guestCount')}

@@ -6,7 +6,7 @@ import { MomentField } from '@/components/form/MomentField';
 import type { Form } from '@/components/form/useForm';
 import { Section } from '@/components/Section';
 import { useTimeFormat } from '@/data/preferences';
-import { formatMinutes, MINUTES_A_DAY, minutesOf } from '@/domain/calendar';
+import { MINUTES_A_DAY, minutesOf } from '@/domain/calendar';
 import { type SetupDraft, withEnd, withStart } from '@/domain/setup/draft';
 
 const LENGTHS = [
@@ -45,11 +45,7 @@ export function WhenFields({ form }: { form: Form<SetupDraft> }): ReactElement {
         <MomentField
           mode="time"
           label="End time"
-          hint={
-            start + durationMin >= MINUTES_A_DAY
-              ? `The next day, after ${formatMinutes(durationMin)}`
-              : undefined
-          }
+          hint={start + durationMin >= MINUTES_A_DAY ? 'The next day' : undefined}
           timeFormat={timeFormat}
           value={endTime}
           error={form.field('durationMin').error}
