@@ -1,8 +1,8 @@
 import type { Desk } from '@/blocks/party/context';
 import { loadPack } from '@/data/packs';
+import { planFood } from '@/domain/food/plan';
 import { type Mark, setMark } from '@/domain/ideas/choices';
 import type { Idea } from '@/domain/ideas/idea';
-import { planFood } from '@/domain/food/plan';
 import { planRunSheet } from '@/domain/runSheet/plan';
 
 /** An idea, and where its tick is stored. */

@@ -1,4 +1,3 @@
-import { whereabouts } from '@/native/locale';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { create } from 'zustand';
@@ -10,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { type Paper, PAPER_LABELS, paperOfRegion, paperSize } from '@/domain/print/paper';
 import type { Printout } from '@/domain/print/printout';
 import { counted, dotted } from '@/domain/words';
+import { whereabouts } from '@/native/locale';
 import { PaperView } from '@/native/PaperView';
 import { EXPORT_ADVICE } from '@/native/printer';
 import { useColours } from '@/theme/colours';
