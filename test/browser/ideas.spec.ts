@@ -14,7 +14,12 @@ test('a chosen game reaches the run sheet, and an edited step outlives a new the
   await app.button(/Fossil dig/).click();
   await expect(app.heading('How to play')).toBeVisible();
   await expect(app.heading('For 12 children')).toBeVisible();
+  await app.button('Edit step').click();
+  await app.field('Notes').fill('Trays by the door');
+  await app.button('Save').click();
+  await expect(app.heading('Edit step')).toHaveCount(0);
   await app.finish('Close');
+  await expect(app.button(/Fossil dig/)).toContainText('Trays by the door');
 
   await app.button(/Cake and singing/).click();
   await app.field('Title').fill("Granny's cake");

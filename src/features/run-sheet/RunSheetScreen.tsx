@@ -39,7 +39,7 @@ function OpenStep({ step, onClose }: { step: RunStep; onClose: () => void }): Re
         )
       }
     >
-      {editing && <StepSheet step={step} onClose={onClose} />}
+      {editing && <StepSheet step={step} onClose={() => setEditing(false)} />}
     </IdeaSheet>
   );
 }
@@ -49,7 +49,8 @@ export function RunSheetScreen(): ReactElement {
   const pack = usePack();
   const { party } = plan;
   const { edit, formats, readOnly } = useDesk();
-  const [opened, setOpened] = useState<RunStep>();
+  const [tapped, setTapped] = useState<RunStep>();
+  const opened = plan.runSteps.find(({ id }) => id === tapped?.id);
   const drift = driftMessage(plan);
   const clocks = clockChangeNotice(party);
   const dietary = childrenToCheck(plan.guests).length;
@@ -89,13 +90,13 @@ export function RunSheetScreen(): ReactElement {
                 lasts={lengthLabel(live)}
                 party={party}
                 dietary={needsDietaryCheck(live.step) ? dietary : 0}
-                onOpen={setOpened}
+                onOpen={setTapped}
               />
             ))}
           </Card>
         </Section>
       ))}
-      {opened && <OpenStep step={opened} onClose={() => setOpened(undefined)} />}
+      {opened && <OpenStep step={opened} onClose={() => setTapped(undefined)} />}
     </ToolFrame>
   );
 }
