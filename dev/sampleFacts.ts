@@ -24,7 +24,7 @@ const CLASS_PARTY: Sample = {
     themeId: 'dinosaurs',
     startTime: '14:00',
     durationMin: 120,
-    guestCount: 30,
+    guestCount: 31,
     adults: 20,
     venueType: 'hall',
     venueName: "St Mark's Hall",

@@ -7,7 +7,7 @@ import { readGuestList } from '@/domain/guests/paste/readGuestList';
 import { applyPicks, proposeTheRest } from '@/domain/ideas/pickTheRest';
 import type { Pack } from '@/domain/packs/schema';
 import type { Plan } from '@/domain/plan';
-import { firstPlan, newParty } from '@/domain/setup/replan';
+import { firstPlan, newParty, replan } from '@/domain/setup/replan';
 import { saveSupplier } from '@/domain/suppliers/edit';
 
 import { type Sample, SAMPLES } from './sampleFacts';
@@ -34,12 +34,12 @@ function planned(
   if (!pasted.ok) throw new Error(pasted.error);
 
   let plan = firstPlan(newParty({ ...party, date }, now), pack);
-  plan = applyPicks(plan, pack, proposeTheRest(plan, pack).picks);
   for (const { guest } of previewGuests(pasted.value.guests, {}, []))
     plan = saveGuest(plan, guest.childName, guest);
   for (const supplier of suppliers) plan = saveSupplier(plan, supplier.type, supplier, today);
   for (const expense of expenses)
     plan = saveExpense(plan, { ...expense, id: expense.label, date: today });
+  plan = applyPicks(plan, pack, proposeTheRest(replan(plan, pack), pack).picks);
   return catchUp(
     { ...plan, tasks: plan.tasks.map((task, index) => ({ ...task, done: index < tasksDone })) },
     today,

@@ -18,7 +18,11 @@ export function ArtPair({ lead, companion, size, companionAt }: PairProps): Reac
       <Art
         code={companion}
         size={size * 0.5}
-        style={{ position: 'absolute', left: 0, [companionAt]: -space.sm }}
+        style={{
+          position: 'absolute',
+          left: 0,
+          ...(companionAt === 'top' ? { top: -space.sm } : { bottom: 0 }),
+        }}
       />
       <Art code={lead} size={size} />
     </View>
