@@ -14,7 +14,7 @@ type PairProps = { lead: string; companion: string; size: number; companionAt: '
 /** A large picture with a smaller one behind it to the left. */
 export function ArtPair({ lead, companion, size, companionAt }: PairProps): ReactElement {
   return (
-    <View style={{ paddingLeft: size * (companionAt === 'top' ? 0.3 : 0.42) }}>
+    <View style={{ height: size, paddingLeft: size * (companionAt === 'top' ? 0.3 : 0.42) }}>
       <Art
         code={companion}
         size={size * 0.5}
