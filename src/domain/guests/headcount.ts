@@ -1,4 +1,5 @@
 import { hasDietaryNeed } from '@/domain/dietary/guest';
+import { folded } from '@/domain/folded';
 import { LIMITS } from '@/domain/limits';
 import { sortedBy, sumOf } from '@/domain/lists';
 import type { Plan } from '@/domain/plan';
@@ -12,7 +13,7 @@ export const RSVP_LABELS: Record<Rsvp, string> = {
 };
 
 export function byName(guests: readonly Guest[]): Guest[] {
-  return sortedBy(guests, (guest) => guest.childName.normalize('NFD').toLowerCase());
+  return sortedBy(guests, (guest) => folded(guest.childName));
 }
 
 export function withReply(guests: readonly Guest[], rsvp: Rsvp): Guest[] {
