@@ -1,5 +1,5 @@
 import { type Day, daysBetween, shiftDay } from '@/domain/calendar';
-import { sortedBy } from '@/domain/lists';
+import { countOf, sortedBy } from '@/domain/lists';
 import type { Plan } from '@/domain/plan';
 import type { Task } from '@/domain/records/task';
 import { capitalised, spelled } from '@/domain/words';
@@ -71,7 +71,7 @@ function isMovable(task: Task): boolean {
 
 /** How many overdue tasks "Catch up" would give a new day. */
 export function tasksToCatchUp(plan: Plan, today: Day): number {
-  return today > plan.party.date ? 0 : overdueTasks(plan, today).filter(isMovable).length;
+  return today > plan.party.date ? 0 : countOf(overdueTasks(plan, today), isMovable);
 }
 
 /** Squeezes the remaining tasks, in order, between today and the party's eve. None moves earlier. */

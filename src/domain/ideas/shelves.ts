@@ -1,4 +1,4 @@
-import { sortedBy } from '@/domain/lists';
+import { countOf, sortedBy } from '@/domain/lists';
 import { styleOf } from '@/domain/packs/catalogue';
 import type { Pack } from '@/domain/packs/schema';
 import type { Moment } from '@/domain/packs/vocabulary';
@@ -116,5 +116,5 @@ export function chosenIdeas(plan: Plan, pack: Pack): Idea[] {
 
 export function shotProgress(plan: Plan, pack: Pack): { done: number; total: number } {
   const shots = shelfFor(plan, pack, 'shot-list').flatMap(({ ideas }) => ideas);
-  return { done: shots.filter(({ id }) => isMarked(plan, id, 'done')).length, total: shots.length };
+  return { done: countOf(shots, ({ id }) => isMarked(plan, id, 'done')), total: shots.length };
 }

@@ -1,4 +1,5 @@
 import { chosenIdeas } from '@/domain/ideas/shelves';
+import { countOf } from '@/domain/lists';
 import { type ThemeChoice, themeName } from '@/domain/packs/catalogue';
 import type { Pack } from '@/domain/packs/schema';
 import type { Plan } from '@/domain/plan';
@@ -9,7 +10,7 @@ export function themeChangeMessage(plan: Plan, pack: Pack, next: ThemeChoice): s
   const newTheme = next.themeId !== plan.party.themeId;
   if (!newTheme && next.subStyleId === plan.party.subStyleId) return undefined;
 
-  const lost = chosenIdeas(plan, pack).filter((idea) => newTheme || idea.subStyleId).length;
+  const lost = countOf(chosenIdeas(plan, pack), (idea) => newTheme || idea.subStyleId);
   const replaced = newTheme
     ? "the suggested games, craft and party bag, and the theme's own tasks"
     : "the style's suggested games and party bag";

@@ -1,6 +1,7 @@
 import { readDietary } from '@/domain/dietary/read';
 import { readChildName } from '@/domain/guests/edit';
 import { findRepeats } from '@/domain/guests/repeats';
+import { countOf } from '@/domain/lists';
 import type { Guest } from '@/domain/records/guest';
 
 import type { PastedGuest } from './entry';
@@ -27,7 +28,11 @@ export function previewGuests(
   existing: readonly Guest[],
 ): PreviewedGuest[] {
   const lines = pasted.map((guest, index) => {
-    const key = `${pasted.slice(0, index).filter((other) => other.childName === guest.childName).length}:${guest.childName}`;
+    const namesakes = countOf(
+      pasted.slice(0, index),
+      (other) => other.childName === guest.childName,
+    );
+    const key = `${namesakes}:${guest.childName}`;
     return { key, guest, name: corrections[key]?.name ?? guest.childName };
   });
   const repeats = findRepeats(
