@@ -5,7 +5,17 @@ const prettier = require('eslint-config-prettier');
 const importSort = require('eslint-plugin-simple-import-sort');
 
 /** A folder may import only from those after it. */
-const LAYERS = ['app', 'features', 'blocks', 'data', 'components', 'native', 'theme', 'domain'];
+const LAYERS = [
+  'app',
+  'shell',
+  'features',
+  'blocks',
+  'data',
+  'components',
+  'native',
+  'theme',
+  'domain',
+];
 
 const HEAVY_BARRELS = [
   '@tabler/icons-react-native',
@@ -69,15 +79,7 @@ const NOT_IN_HERMES = [
 ].map((rule) => ({ ...rule, message: 'Hermes cannot be relied on to have this.' }));
 
 module.exports = defineConfig([
-  globalIgnores([
-    'dist',
-    '.build',
-    '.expo',
-    'ios',
-    'android',
-    'expo-env.d.ts',
-    '**/*.generated.ts',
-  ]),
+  globalIgnores(['dist', '.build', '.expo', 'ios', 'android', 'expo-env.d.ts', '**/*.generated.*']),
   expo,
   prettier,
   {
@@ -105,7 +107,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  ...LAYERS.slice(2, -1).map((layer) => forbidImports(layer, above(layer))),
+  ...LAYERS.slice(1, -1).map((layer) => forbidImports(layer, above(layer))),
   ...readdirSync(`${__dirname}/src/features`).map((feature) =>
     forbidImports(`features/${feature}`, above('features'), {
       regex: `^@/features/(?!${feature}/)`,

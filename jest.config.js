@@ -13,6 +13,7 @@ function phone(platform) {
         'babel-jest',
         {
           presets: ['expo/internal/babel-preset'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
           caller: { name: 'metro', bundler: 'metro', platform },
         },
       ],

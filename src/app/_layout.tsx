@@ -1,5 +1,2 @@
-export {
-  Mishap as ErrorBoundary,
-  layoutSettings as unstable_settings,
-} from '@/features/shell/Mishap';
-export { Shell as default } from '@/features/shell/Shell';
+export { Mishap as ErrorBoundary, layoutSettings as unstable_settings } from '@/shell/Mishap';
+export { Shell as default } from '@/shell/Shell';

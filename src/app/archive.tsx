@@ -1,1 +1,1 @@
-export { ArchiveScreen as default } from '@/features/archive/ArchiveScreen';
+export { ArchiveRoute as default } from '@/shell/later';

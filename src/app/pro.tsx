@@ -1,1 +1,1 @@
-export { ProScreen as default } from '@/features/pro/ProScreen';
+export { ProRoute as default } from '@/shell/later';

@@ -2,6 +2,14 @@ import { type Href, router } from 'expo-router';
 
 import type { ToolId } from '@/domain/tools/tools';
 
+/** The core job's five screens, in the dock's order. */
+export const BERTHS = ['hub', 'checklist', 'run-sheet', 'guests', 'budget'] as const;
+export type Berth = (typeof BERTHS)[number];
+
+export function isInDock(screen: string | undefined): screen is Berth {
+  return BERTHS.some((berth) => berth === screen);
+}
+
 export function hubRoute(partyId: string): Href {
   return `/party/${partyId}`;
 }

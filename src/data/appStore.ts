@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { afterPaint } from '@/native/clock';
 import { watchOtherTabs } from '@/native/otherTabs';
 
 import { KEY_PREFIX } from './saving/storage';
@@ -9,7 +10,7 @@ import { createStore, type StoreState } from './store/createStore';
 
 export const store = createStore({
   storage: AsyncStorage,
-  afterPaint: (work) => requestAnimationFrame(() => setTimeout(work, 0)),
+  afterPaint,
   now: () => new Date(),
 });
 

@@ -3,6 +3,10 @@ import { AppState } from 'react-native';
 
 import { type Day, dayOf } from '@/domain/calendar';
 
+export function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work, 0));
+}
+
 /** Calls back as each period turns over, and when the app wakes. */
 export function onEvery(periodMs: number, tick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;

@@ -38,7 +38,7 @@ export function driving(page: Page) {
         if (!localStorage.getItem('test/seeded'))
           Object.assign(localStorage, stored, { 'test/seeded': 'yes' });
       }, values);
-      await page.goto(path);
+      await page.goto(path, { waitUntil: 'commit' });
       await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     },
 

@@ -63,22 +63,23 @@ test('a shot stays ticked', async ({ app, page }) => {
 
 test('Home evaluates no pack, and a party only its own', async ({ app, page }) => {
   async function packsEvaluated() {
-    const [bundle] = (await page.coverage.stopJSCoverage()).filter(({ url }) =>
-      url.includes('/entry-'),
-    );
-    const ran = bundle.functions
-      .map(({ ranges: [whole] }) => whole)
-      .filter(({ count, startOffset }) => count > 0 && startOffset > 0);
-    return ran.flatMap(
-      ({ startOffset }) =>
-        /exports=\{id:"(\w+)",supplies/.exec(
-          bundle.source!.slice(startOffset, startOffset + 80),
-        )?.[1] ?? [],
+    return (await page.coverage.stopJSCoverage()).flatMap(({ source = '', functions }) =>
+      functions
+        .map(({ ranges: [whole] }) => whole)
+        .filter(({ count, startOffset }) => count > 0 && startOffset > 0)
+        .flatMap(
+          ({ startOffset }) =>
+            /exports=\{id:"(\w+)",supplies/.exec(
+              source.slice(startOffset, startOffset + 80),
+            )?.[1] ?? [],
+        ),
     );
   }
 
   await page.coverage.startJSCoverage();
   await app.open('/', { plans: [aPlan(), aPlan({ id: 'theo', themeId: 'space' })] });
+  await app.button('Settings').click();
+  await expect(app.heading('Settings')).toBeVisible();
   expect(await packsEvaluated()).toEqual([]);
 
   await page.coverage.startJSCoverage();

@@ -26,6 +26,19 @@ for (const platform of ['web', 'ios', 'android']) {
   });
 }
 
+test('the web build starts with one bundle, which holds no tool and no pack', () => {
+  const [entry, ...others] = readFileSync(join(BUNDLES, 'index.html'), 'utf8').match(
+    /_expo[^"]+\.js/g,
+  )!;
+  const { sources } = JSON.parse(readFileSync(join(BUNDLES, `${entry}.map`), 'utf8'));
+
+  expect(others).toEqual([]);
+  expect(sources).toContainEqual(expect.stringContaining('src/features/home/'));
+  expect(
+    sources.filter((source) => /src\/features\/(?!home)|src\/data\/packs/.test(source)),
+  ).toEqual([]);
+});
+
 test('a build with no store says so and stays locked', async ({ app, page }) => {
   const site = await serve(BUNDLES);
   await app.open(`${site.url}/pro`);

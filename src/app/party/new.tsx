@@ -1,1 +1,1 @@
-export { NewPartyScreen as default } from '@/features/setup/NewPartyScreen';
+export { NewPartyRoute as default } from '@/shell/later';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { hubRoute, openTool, toolRoute } from '@/blocks/routes';
+import { type Berth, BERTHS, hubRoute, openTool, toolRoute } from '@/blocks/routes';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -10,21 +10,15 @@ import { TOOLS } from '@/domain/tools/tools';
 import { corner, lift, size, space } from '@/theme/metrics';
 import { paintedStyles } from '@/theme/paintedStyles';
 
-const ICONS = {
+const ICONS: Record<Berth, IconName> = {
   hub: 'hub',
   checklist: 'checklist',
   'run-sheet': 'clock',
   guests: 'guests',
   budget: 'budget',
-} satisfies Record<string, IconName>;
+};
 
-type Berth = keyof typeof ICONS;
-
-export function isInDock(screen: string): screen is Berth {
-  return screen in ICONS;
-}
-
-/** The core job's five screens. Moving between them keeps the Hub one step back. */
+/** Moving between the dock's screens keeps the Hub one step back. */
 export function Dock({ partyId, current }: { partyId: string; current: Berth }): ReactElement {
   const styles = useStyles();
 
@@ -37,7 +31,7 @@ export function Dock({ partyId, current }: { partyId: string; current: Berth }):
 
   return (
     <View role="tablist" aria-label="Party" style={styles.dock}>
-      {(Object.keys(ICONS) as Berth[]).map((berth) => (
+      {BERTHS.map((berth) => (
         <Tap
           key={berth}
           role="tab"

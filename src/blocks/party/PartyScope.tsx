@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { NotFound } from '@/blocks/NotFound';
@@ -42,7 +43,14 @@ function OpenParty({ plan, children }: { plan: Plan; children: ReactNode }): Rea
 }
 
 /** Wraps every screen of a party: finds it, applies its colours and says when it is read-only. */
-export function PartyScope({ id, children }: { id: string; children: ReactNode }): ReactElement {
+export function PartyScope({ children }: { children: ReactNode }): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
   const plan = useStoredWhileVisible((state) => state.plans.get(id));
-  return plan ? <OpenParty plan={plan}>{children}</OpenParty> : <NotFound />;
+  return plan ? (
+    <OpenParty key={id} plan={plan}>
+      {children}
+    </OpenParty>
+  ) : (
+    <NotFound />
+  );
 }

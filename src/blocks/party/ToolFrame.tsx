@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { BackButton } from '@/blocks/BackButton';
-import { hubRoute } from '@/blocks/routes';
+import { hubRoute, isInDock } from '@/blocks/routes';
 import { type Action, RoundButton } from '@/components/Button';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { type ToolId, TOOLS } from '@/domain/tools/tools';
 import { dotted } from '@/domain/words';
 
 import { useDesk, usePlan } from './context';
-import { Dock, isInDock } from './Dock';
+import { Dock } from './Dock';
 
 export type ToolFrameProps = Omit<ScreenProps, 'title' | 'leading' | 'dock'> & {
   tool: ToolId;

@@ -18,7 +18,10 @@ import { StatusTag } from './StatusTag';
 import { useSupplierEdits } from './useSupplierEdits';
 
 function openBooking({ id, partyId }: Supplier): void {
-  router.navigate({ pathname: '/party/[id]/entertainer', params: { id: partyId, supplier: id } });
+  router.navigate({
+    pathname: '/party/[id]/[tool]',
+    params: { tool: 'entertainer', id: partyId, supplier: id },
+  });
 }
 
 type Props = {

@@ -1,1 +1,1 @@
-export { EditPartyScreen as default } from '@/features/setup/EditPartyScreen';
+export { EditRoute as default } from '@/shell/later';

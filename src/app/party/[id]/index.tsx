@@ -1,1 +1,1 @@
-export { HubScreen as default } from '@/features/hub/HubScreen';
+export { HubRoute as default } from '@/shell/later';

@@ -7,13 +7,14 @@ import { useColorScheme } from 'react-native';
 import { Confetti } from '@/components/overlays/Confetti';
 import { Overlays } from '@/components/overlays/Overlays';
 import { startStore, useStored } from '@/data/appStore';
-import { recoverPhotos } from '@/data/photos/intake';
 import { watchPurchases } from '@/data/pro';
+import { afterPaint } from '@/native/clock';
 import { DeviceRoot } from '@/native/DeviceRoot';
 import { loadFaces } from '@/native/fonts';
 import { keepForOffline } from '@/native/offline';
 import { type Palette, PaletteContext, paletteFor } from '@/theme/colours';
 
+import { loadTheRest } from './later';
 import { Screens } from './Screens';
 import { StorageAlerts } from './StorageAlerts';
 
@@ -21,6 +22,12 @@ void SplashScreen.preventAutoHideAsync();
 
 export function useDevicePalette(): Palette {
   return paletteFor(useColorScheme() === 'dark' ? 'dark' : 'light');
+}
+
+async function finishLaunch(): Promise<void> {
+  const rest = await loadTheRest();
+  rest?.recoverPhotos();
+  keepForOffline();
 }
 
 /** The root of the app. The splash screen stays until the store and the fonts are ready. */
@@ -37,8 +44,7 @@ export function Shell(): ReactElement | null {
   useEffect(() => {
     if (!ready) return undefined;
     void SplashScreen.hideAsync();
-    keepForOffline();
-    recoverPhotos();
+    afterPaint(finishLaunch);
     return watchPurchases();
   }, [ready]);
 

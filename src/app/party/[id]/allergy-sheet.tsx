@@ -1,1 +1,0 @@
-export { AllergyScreen as default } from '@/features/allergy-sheet/AllergyScreen';

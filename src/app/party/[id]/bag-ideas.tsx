@@ -1,1 +1,0 @@
-export { BagIdeasScreen as default } from '@/features/bags/BagIdeasScreen';

@@ -1,1 +1,0 @@
-export { BudgetScreen as default } from '@/features/budget/BudgetScreen';

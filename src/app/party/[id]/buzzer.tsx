@@ -1,1 +1,0 @@
-export { BuzzerScreen as default } from '@/features/buzzer/BuzzerScreen';

@@ -1,1 +1,0 @@
-export { CakeScreen as default } from '@/features/cake/CakeScreen';

@@ -1,1 +1,0 @@
-export { ChecklistScreen as default } from '@/features/checklist/ChecklistScreen';

@@ -1,1 +1,0 @@
-export { CostumesScreen as default } from '@/features/ideas/shelfScreens';

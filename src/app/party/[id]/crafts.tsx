@@ -1,1 +1,0 @@
-export { CraftsScreen as default } from '@/features/ideas/shelfScreens';

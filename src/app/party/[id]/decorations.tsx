@@ -1,1 +1,0 @@
-export { DecorationsScreen as default } from '@/features/ideas/shelfScreens';

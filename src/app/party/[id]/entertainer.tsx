@@ -1,1 +1,0 @@
-export { EntertainerScreen as default } from '@/features/suppliers/EntertainerScreen';

@@ -1,1 +1,0 @@
-export { FoodIdeasScreen as default } from '@/features/ideas/shelfScreens';

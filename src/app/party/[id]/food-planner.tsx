@@ -1,1 +1,0 @@
-export { FoodPlannerScreen as default } from '@/features/food-planner/FoodPlannerScreen';

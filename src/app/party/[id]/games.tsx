@@ -1,1 +1,0 @@
-export { GamesScreen as default } from '@/features/ideas/shelfScreens';

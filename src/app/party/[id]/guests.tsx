@@ -1,1 +1,0 @@
-export { GuestsScreen as default } from '@/features/guests/GuestsScreen';

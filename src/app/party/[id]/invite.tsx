@@ -1,1 +1,0 @@
-export { InviteScreen as default } from '@/features/invite/InviteScreen';

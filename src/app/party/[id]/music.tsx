@@ -1,1 +1,0 @@
-export { MusicScreen as default } from '@/features/ideas/shelfScreens';

@@ -1,1 +1,0 @@
-export { PartyBagsScreen as default } from '@/features/bags/PartyBagsScreen';

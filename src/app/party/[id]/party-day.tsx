@@ -1,1 +1,0 @@
-export { PartyDayScreen as default } from '@/features/party-day/PartyDayScreen';

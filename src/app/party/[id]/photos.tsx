@@ -1,1 +1,0 @@
-export { PhotosScreen as default } from '@/features/photos/PhotosScreen';

@@ -1,1 +1,0 @@
-export { PrintablesScreen as default } from '@/features/printables/PrintablesScreen';

@@ -1,1 +1,0 @@
-export { ReflectScreen as default } from '@/features/reflect/ReflectScreen';

@@ -1,1 +1,0 @@
-export { RunSheetScreen as default } from '@/features/run-sheet/RunSheetScreen';

@@ -1,1 +1,0 @@
-export { ShotListScreen as default } from '@/features/ideas/shelfScreens';

@@ -1,1 +1,0 @@
-export { ThankYousScreen as default } from '@/features/thank-yous/ThankYousScreen';

@@ -1,1 +1,0 @@
-export { ThemePackScreen as default } from '@/features/ideas/ThemePackScreen';

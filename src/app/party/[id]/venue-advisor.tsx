@@ -1,1 +1,0 @@
-export { VenueAdvisorScreen as default } from '@/features/venue-advisor/VenueAdvisorScreen';

@@ -1,1 +1,0 @@
-export { WeatherPlanScreen as default } from '@/features/weather-plan/WeatherPlanScreen';
