@@ -1,7 +1,7 @@
-import { Image, type ImageStyle } from 'expo-image';
 import type { ReactElement } from 'react';
-import { type StyleProp, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Picture, type PictureProps } from '@/native/Picture';
 import { corner, size as sizes } from '@/theme/metrics';
 import { paintedStyles } from '@/theme/paintedStyles';
 
@@ -12,19 +12,11 @@ type Props = {
   code: string;
   /** At most 128. */
   size: number;
-  style?: StyleProp<ImageStyle>;
+  style?: PictureProps['style'];
 };
 
 export function Art({ code, size, style }: Props): ReactElement {
-  return (
-    <Image
-      source={artFile(code)}
-      accessibilityLabel=""
-      accessible={false}
-      draggable={false}
-      style={[{ width: size, height: size }, style]}
-    />
-  );
+  return <Picture file={artFile(code)} size={size} style={style} />;
 }
 
 /** A picture on a square of the theme's wash. */

@@ -1,17 +1,20 @@
 import { Asset } from 'expo-asset';
 
-async function fetched(file: number): Promise<Response> {
+/** A number on a phone, and an address in a browser. */
+export type BundledFile = number | string;
+
+async function fetched(file: BundledFile): Promise<Response> {
   const { uri } = Asset.fromModule(file);
   const response = await fetch(uri);
   if (!response.ok) throw new Error(`Could not load ${uri}`);
   return response;
 }
 
-export async function bundledText(file: number): Promise<string> {
+export async function bundledText(file: BundledFile): Promise<string> {
   return (await fetched(file)).text();
 }
 
-export async function bundledBase64(file: number): Promise<string> {
+export async function bundledBase64(file: BundledFile): Promise<string> {
   const bytes = new Uint8Array(await (await fetched(file)).arrayBuffer());
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
