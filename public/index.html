@@ -30,9 +30,6 @@
         * {
           transition: none !important;
         }
-        [tabindex] {
-          transform: none !important;
-        }
       }
     </style>
   </head>

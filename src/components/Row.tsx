@@ -121,8 +121,12 @@ export function Row({
   );
 }
 
+/** Clips nothing. It lets a browser pass over a row when it looks for what is under the finger. */
+const BOUNDED = { clipPath: `inset(-${space.lg}px)` };
+
 const useStyles = paintedStyles((colours) => ({
   row: {
+    ...BOUNDED,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
