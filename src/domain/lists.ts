@@ -29,3 +29,9 @@ export function firstAcross<Item>(
     return items.length > 0 ? [{ heading, items, total: all.length }] : [];
   });
 }
+
+/** `before` itself when `after` holds the same, so that it is neither drawn nor saved again. */
+export function unlessChanged<Value extends object>(before: Value, after: Value): Value {
+  const fields = Object.keys({ ...before, ...after }) as (keyof Value)[];
+  return fields.every((field) => before[field] === after[field]) ? before : after;
+}

@@ -1,3 +1,4 @@
+import { unlessChanged } from './lists';
 import type { Party } from './records/party';
 
 type Generatable = {
@@ -32,16 +33,16 @@ export function regenerate<Item extends Generatable>(
     touched = (item) => item.userEdited,
     merge = (item, update) => (touched(item) ? item : update),
   }: Rules<Item> = {},
-): Item[] {
+): readonly Item[] {
   const bySource = new Map(current.map((item) => [item.source, item]));
   const offered = fresh.filter((item) => !party.dismissed.includes(item.source ?? ''));
   const sources = new Set(offered.map((item) => item.source));
 
-  return [
+  return unlessChanged(current, [
     ...offered.map((update) => {
       const item = bySource.get(update.source);
-      return item ? { ...merge(item, update), id: item.id } : update;
+      return item ? unlessChanged(item, { ...merge(item, update), id: item.id }) : update;
     }),
     ...current.filter((item) => !sources.has(item.source) && (!item.generated || touched(item))),
-  ];
+  ]);
 }

@@ -92,9 +92,12 @@ test('the cake is drawn in the pieces that it claims', async ({ app, page }) => 
     'Finger slices': 77,
   })) {
     await app.radio(choice).click();
-    await expect(
-      page.getByRole('img', { name: `How to cut ${pieces} pieces` }).locator('path'),
-    ).toHaveCount(pieces);
+    const drawing = page.getByRole('img', { name: `How to cut ${pieces} pieces` });
+    await expect(drawing).toBeVisible();
+    const outlines = await drawing
+      .locator('g path')
+      .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')).join(''));
+    expect(outlines.match(/M[^M]+Z/g)).toHaveLength(pieces);
   }
 });
 

@@ -11,10 +11,13 @@ import type { Formats } from '@/domain/formats';
 import { isMarked } from '@/domain/ideas/choices';
 import { costOfIdeas } from '@/domain/ideas/cost';
 import { factsOf, ideaWarnings } from '@/domain/ideas/describe';
+import type { Idea } from '@/domain/ideas/idea';
 import type { IdeaGroup } from '@/domain/ideas/shelves';
+import { unlessChanged } from '@/domain/lists';
 import type { Pack } from '@/domain/packs/schema';
 import type { Plan } from '@/domain/plan';
 import { dotted } from '@/domain/words';
+import { KeyboardScroll } from '@/native/keyboard';
 import { space } from '@/theme/metrics';
 
 import { IdeaRow, type IdeaRowFacts } from './IdeaRow';
@@ -25,7 +28,18 @@ type Entry = { heading: string; count: number } | IdeaRowFacts;
 
 /** FlashList draws twice this past the screen before its first paint. */
 const DRAW_AHEAD = 100;
+/** It lays the screen out after each batch, and by default a batch is two rows. */
+const BATCHES = { initialDrawBatchSize: 8 };
 const STAYS_AT_TOP = { disabled: true };
+
+const lastRows = new WeakMap<Idea, IdeaRowFacts>();
+
+/** FlashList redraws a cell whenever its item is a new object. */
+function steady(row: IdeaRowFacts): IdeaRowFacts {
+  const kept = unlessChanged(lastRows.get(row.idea) ?? row, row);
+  lastRows.set(row.idea, kept);
+  return kept;
+}
 
 function entriesOf(
   plan: Plan,
@@ -34,19 +48,21 @@ function entriesOf(
   { title, ideas, tool, mark }: IdeaGroup,
 ): Entry[] {
   const features = !title && ideas.some((idea) => 'supplies' in idea);
-  const rows = ideas.map((idea, index) => ({
-    ...{ idea, tool, mark },
-    subtitle:
-      'supplies' in idea
-        ? dotted(...factsOf(idea), formats.estimate(costOfIdeas(plan, pack, [idea])))
-        : idea.body,
-    warnings: ideaWarnings(plan, pack, idea).join('\n'),
-    checked: isMarked(plan, idea.id, mark),
-    onRunSheet: plan.runSteps.some(({ ideaId }) => ideaId === idea.id),
-    featured: features && index === 0,
-    first: index === 0 || (features && index === 1),
-    last: index === ideas.length - 1 || (features && index === 0),
-  }));
+  const rows = ideas.map((idea, index) =>
+    steady({
+      ...{ idea, tool, mark },
+      subtitle:
+        'supplies' in idea
+          ? dotted(...factsOf(idea), formats.estimate(costOfIdeas(plan, pack, [idea])))
+          : idea.body,
+      warnings: ideaWarnings(plan, pack, idea).join('\n'),
+      checked: isMarked(plan, idea.id, mark),
+      onRunSheet: plan.runSteps.some(({ ideaId }) => ideaId === idea.id),
+      featured: features && index === 0,
+      first: index === 0 || (features && index === 1),
+      last: index === ideas.length - 1 || (features && index === 0),
+    }),
+  );
   return title ? [{ heading: title, count: ideas.length }, ...rows] : rows;
 }
 
@@ -79,9 +95,11 @@ export function IdeaList({ groups, ...frame }: Props): ReactElement {
               )
             }
             drawDistance={DRAW_AHEAD}
+            overrideProps={BATCHES}
             ListHeaderComponent={header}
             contentContainerStyle={contentStyle}
             maintainVisibleContentPosition={STAYS_AT_TOP}
+            renderScrollComponent={KeyboardScroll}
             keyboardShouldPersistTaps="handled"
             onScroll={onScroll}
           />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CountField } from '@/components/form/StepperField';
 import { LIMITS } from '@/domain/limits';
-import { changeParty } from '@/domain/setup/replan';
+import { changeAdults } from '@/domain/setup/replan';
 
 import { useDesk, usePack, usePlan } from './context';
 
@@ -25,7 +25,7 @@ export function AdultsField({
       min={0}
       max={LIMITS.adults}
       value={party.adults}
-      onChange={(adults) => edit((plan) => changeParty(plan, pack, { adults }))}
+      onChange={(adults) => edit((plan) => changeAdults(plan, pack, adults))}
     />
   );
 }

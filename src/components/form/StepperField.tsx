@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -16,7 +16,7 @@ import type { Bound } from './useForm';
 type Range = { min: number; max: number; by?: number };
 
 /** A whole number in a form, stepped or typed. The draft holds it as typed. */
-export function StepperField({
+export const StepperField = memo(function StepperField({
   value,
   onChange,
   min,
@@ -65,7 +65,7 @@ export function StepperField({
       </View>
     </Field>
   );
-}
+});
 
 /** A stepper with no Save button: each good number is passed on at once. */
 export function CountField({

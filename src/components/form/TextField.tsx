@@ -1,4 +1,4 @@
-import { type ReactElement, use } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useColours } from '@/theme/colours';
@@ -35,7 +35,13 @@ export function Input({ label, onChange, style, ...props }: InputProps): ReactEl
 
 export type TextFieldProps = Labelled & InputProps;
 
-export function TextField({ hint, error, stacked, style, ...input }: TextFieldProps): ReactElement {
+export const TextField = memo(function TextField({
+  hint,
+  error,
+  stacked,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const below = useLargeText() || stacked || input.multiline;
   return (
@@ -43,7 +49,7 @@ export function TextField({ hint, error, stacked, style, ...input }: TextFieldPr
       <Input {...input} aria-invalid={Boolean(error)} style={[!below && styles.beside, style]} />
     </Field>
   );
-}
+});
 
 /** A phone's field grows with its text by itself, and a browser's has to be told to. */
 const GROWING = { fieldSizing: 'content' };

@@ -17,18 +17,33 @@ export type Form<Draft> = {
   check<Values>(readings: Readings<Values>): Values | undefined;
 };
 
+type Setter = (value: unknown) => void;
+type Setters<Draft> = Pick<Form<Draft>, 'set'> & { setterOf(name: string): Setter };
+
+/** Each field keeps one setter, so that a change redraws only the field that it is in. */
+function settersFor<Draft>(set: Form<Draft>['set']): Setters<Draft> {
+  const setters: Record<string, Setter> = {};
+  return {
+    set,
+    setterOf: (name) =>
+      (setters[name] ??= (value): void => set({ [name]: value } as Partial<Draft>)),
+  };
+}
+
 /** Keeps what a parent is typing apart from the record until it is saved. */
 export function useForm<Draft extends object>(start: Draft): Form<Draft> {
   const [initial] = useState(start);
   const [draft, setDraft] = useState(start);
   const [errors, setErrors] = useState<Partial<Record<string, FieldError>>>({});
 
-  function set(changes: Partial<Draft>): void {
-    setDraft((current) => ({ ...current, ...changes }));
-    setErrors((current) =>
-      Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))),
-    );
-  }
+  const [{ set, setterOf }] = useState(() =>
+    settersFor<Draft>((changes) => {
+      setDraft((current) => ({ ...current, ...changes }));
+      setErrors((current) =>
+        Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))),
+      );
+    }),
+  );
 
   function check<Values>(readings: Readings<Values>): Values | undefined {
     const entries = Object.entries<Reading<unknown>>(readings);
@@ -50,15 +65,7 @@ export function useForm<Draft extends object>(start: Draft): Form<Draft> {
     draft,
     changed: JSON.stringify(draft) !== JSON.stringify(initial),
     set,
-    field: (name) => ({
-      value: draft[name],
-      error: errors[name],
-      onChange: (value) => {
-        const change: Partial<Draft> = {};
-        change[name] = value;
-        set(change);
-      },
-    }),
+    field: (name) => ({ value: draft[name], error: errors[name], onChange: setterOf(name) }),
     check,
   };
 }

@@ -6,6 +6,7 @@ import {
   preferencesSchema,
 } from '@/domain/records/device';
 import { partySchema } from '@/domain/records/party';
+import { remembered } from '@/domain/remembered';
 
 /** Everything that is stored. */
 export type Contents = {
@@ -44,15 +45,12 @@ export function valueIn(contents: Contents, { type, partyId }: Slot): object | u
   return contents.plans.get(partyId)?.[type === 'parties' ? 'party' : type];
 }
 
-const jsonCache = new WeakMap<object, string>();
+const jsonOf = remembered((value: object) => JSON.stringify([value].flat()).slice(1, -1));
 
 /** A slot's records as JSON, separated by commas. Unchanged slots are never serialised again. */
 export function jsonIn(contents: Contents, slot: Slot): string {
   const value = valueIn(contents, slot);
-  if (!value) return '';
-  const json = jsonCache.get(value) ?? JSON.stringify([value].flat()).slice(1, -1);
-  jsonCache.set(value, json);
-  return json;
+  return value ? jsonOf(value) : '';
 }
 
 export function changedSlots(before: Contents, after: Contents): Slot[] {

@@ -43,8 +43,8 @@ export type AllergySheet = {
 };
 
 /** The causes in the words that the other screens' warnings use: "Gluten, not vegan". */
-function causeOf(guest: Guest, { contents }: Exposure): string {
-  const causes = [...namesByCause([guest], contents).keys()];
+function causeOf(alone: [Guest], { contents }: Exposure): string {
+  const causes = [...namesByCause(alone, contents).keys()];
   return capitalised(causes.join(', ').toLowerCase());
 }
 
@@ -65,11 +65,12 @@ function verdictOn(guest: Guest, found: number): string {
 }
 
 function entryFor(guest: Guest, exposures: [string, Exposure[]][]): ChildEntry {
+  const alone: [Guest] = [guest];
   const places = exposures
     .map(([place, items]) => ({
       place,
       items: items
-        .map((item) => ({ name: item.name, art: item.art, cause: causeOf(guest, item) }))
+        .map((item) => ({ name: item.name, art: item.art, cause: causeOf(alone, item) }))
         .filter(({ cause }) => cause),
     }))
     .filter(({ items }) => items.length > 0);

@@ -1,9 +1,11 @@
+import { remembered } from '@/domain/remembered';
+
 import { type GridTin, ringRadius, type RoundTin, type Tin } from './tins';
 
 type Point = [x: number, y: number];
 
 /** A portion from above, in inches from the tin's top left corner. The outline is an SVG path. */
-type Piece = { outline: string; middle: Point };
+export type Piece = { outline: string; middle: Point };
 
 function point(x: number, y: number): Point {
   return [Number(x.toFixed(3)), Number(y.toFixed(3))];
@@ -40,8 +42,8 @@ function ringPieces(tin: RoundTin, ring: number, pieces: number): Piece[] {
   });
 }
 
-export function piecesOf(tin: Tin): Piece[] {
-  return 'rings' in tin
+export const piecesOf = remembered((tin: Tin): Piece[] =>
+  'rings' in tin
     ? tin.rings.flatMap((pieces, ring) => ringPieces(tin, ring, pieces))
-    : gridPieces(tin);
-}
+    : gridPieces(tin),
+);

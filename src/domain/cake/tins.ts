@@ -36,8 +36,7 @@ const GRID_TINS: Record<Exclude<Shape, 'round'>, Size[]> = {
   ],
 };
 
-/** The usual tins of a shape, smallest first, each cut into slices of this size. */
-export function tinsOf(shape: Shape, slice: Slice): Tin[] {
+function cutTins(shape: Shape, slice: Slice): Tin[] {
   if (shape === 'round') {
     return ROUND_TINS.map((tin) => ({ length: tin.across, width: tin.across, rings: tin[slice] }));
   }
@@ -46,6 +45,13 @@ export function tinsOf(shape: Shape, slice: Slice): Tin[] {
     columns: Math.floor(size.length / SLICE_SIZES[slice].length),
     rows: Math.floor(size.width / SLICE_SIZES[slice].width),
   }));
+}
+
+const cut: Record<string, Tin[]> = {};
+
+/** The usual tins of a shape, smallest first, each cut into slices of this size. Always the same objects. */
+export function tinsOf(shape: Shape, slice: Slice): readonly Tin[] {
+  return (cut[`${shape} ${slice}`] ??= cutTins(shape, slice));
 }
 
 export function portionsIn(tin: Tin): number {

@@ -6,6 +6,7 @@ import {
   type Exclusion,
 } from '@/domain/packs/vocabulary';
 import type { Guest } from '@/domain/records/guest';
+import { remembered } from '@/domain/remembered';
 import { listed } from '@/domain/words';
 
 import { NEED_LABELS, NUTS } from './labels';
@@ -37,40 +38,49 @@ function ruleFor(need: DietaryNeed): Rule {
   return isDiet(need) ? DIET_RULES[need] : { avoids: [need], cause: NEED_LABELS[need] };
 }
 
-/** The one rule that matches a guest to anything eaten or handled. It goes by the chips alone. */
+/** The one rule that matches needs to anything eaten or handled. */
+function needsBrokenBy({ allergens = [], exclusions = [] }: Contents): DietaryNeed[] {
+  const held = [...allergens, ...exclusions];
+  if (held.length === 0) return [];
+  return DIETARY_NEEDS.filter((need) => ruleFor(need).avoids.some((thing) => held.includes(thing)));
+}
+
+/** Goes by the guest's chips alone. */
 export function clashingNeeds(guest: Pick<Guest, 'needs'>, contents: Contents): DietaryNeed[] {
-  const held = [...(contents.allergens ?? []), ...(contents.exclusions ?? [])];
-  return DIETARY_NEEDS.filter(
-    (need) =>
-      guest.needs.includes(need) && ruleFor(need).avoids.some((thing) => held.includes(thing)),
-  );
+  return needsBrokenBy(contents).filter((need) => guest.needs.includes(need));
 }
 
 type Eaters = readonly Pick<Guest, 'childName' | 'needs' | 'rsvp'>[];
 
+/** The names under each need, among all but the guests who said no. */
+const namesByNeed = remembered((guests: Eaters): Map<DietaryNeed, string> => {
+  const coming = guests.filter(({ rsvp, needs }) => rsvp !== 'no' && needs.length > 0);
+  return new Map(
+    DIETARY_NEEDS.flatMap((need) => {
+      const children = coming.filter(({ needs }) => needs.includes(need));
+      return children.length > 0
+        ? [[need, listed(children.map(({ childName }) => childName))]]
+        : [];
+    }),
+  );
+});
+
 /** What any guest who has not said no avoids, as if they were one eater. */
 export function combinedNeeds(guests: Eaters): Pick<Guest, 'needs'> {
-  return {
-    needs: DIETARY_NEEDS.filter((need) =>
-      guests.some(({ rsvp, needs }) => rsvp !== 'no' && needs.includes(need)),
-    ),
-  };
+  return { needs: [...namesByNeed(guests).keys()] };
 }
 
 /** Who to check for, by cause, among all but the guests who said no. */
 export function namesByCause(guests: Eaters, contents: Contents): Map<string, string> {
-  const clashes = guests
-    .filter((guest) => guest.rsvp !== 'no' && guest.needs.length > 0)
-    .map((guest) => ({ name: guest.childName, needs: clashingNeeds(guest, contents) }));
-  const namesFor = (need: DietaryNeed): string =>
-    listed(clashes.filter(({ needs }) => needs.includes(need)).map(({ name }) => name));
-  const nutsAgree = namesFor('peanuts') === namesFor('tree-nuts');
+  const broken = needsBrokenBy(contents);
+  const clashes = new Map([...namesByNeed(guests)].filter(([need]) => broken.includes(need)));
+  const nutsAgree = clashes.get('peanuts') === clashes.get('tree-nuts');
 
   return new Map(
-    DIETARY_NEEDS.filter(namesFor).map((need) => {
-      const cause = nutsAgree && NUTS.includes(need) ? 'Nuts' : ruleFor(need).cause;
-      return [cause, namesFor(need)];
-    }),
+    [...clashes].map(([need, names]) => [
+      nutsAgree && NUTS.includes(need) ? 'Nuts' : ruleFor(need).cause,
+      names,
+    ]),
   );
 }
 

@@ -4,6 +4,7 @@ import { LIMITS } from '@/domain/limits';
 import { sortedBy, sumOf } from '@/domain/lists';
 import type { Plan } from '@/domain/plan';
 import type { Guest, Rsvp } from '@/domain/records/guest';
+import { remembered } from '@/domain/remembered';
 
 export const RSVP_LABELS: Record<Rsvp, string> = {
   pending: 'Pending',
@@ -12,8 +13,10 @@ export const RSVP_LABELS: Record<Rsvp, string> = {
   maybe: 'Maybe',
 };
 
+const sortName = remembered((guest: Guest) => folded(guest.childName));
+
 export function byName(guests: readonly Guest[]): Guest[] {
-  return sortedBy(guests, (guest) => folded(guest.childName));
+  return sortedBy(guests, sortName);
 }
 
 export function withReply(guests: readonly Guest[], rsvp: Rsvp): Guest[] {

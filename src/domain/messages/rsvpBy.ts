@@ -36,6 +36,11 @@ export function holdRsvpBy(plan: Plan, today: Day): Plan {
   return rsvpBy && rsvpBy !== plan.party.rsvpBy ? patchParty(plan, { rsvpBy }) : plan;
 }
 
+/** A stored deadline stays the same number of days ahead when the party moves to `date`. */
+export function rsvpByMovedTo(party: Party, date: Day): Day | undefined {
+  return party.rsvpBy && shiftDay(party.rsvpBy, daysBetween(party.date, date));
+}
+
 export function readRsvpBy(typed: string, party: Party, today: Day): Reading<Day> {
   const reading = readDay(typed);
   if (!reading.ok) return reading;

@@ -1,12 +1,25 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { piecesOf } from '@/domain/cake/pieces';
+import { type Piece, piecesOf } from '@/domain/cake/pieces';
 import type { Tin } from '@/domain/cake/tins';
 import { FLAG_COLOURS, useColours } from '@/theme/colours';
 
 /** How far the board shows round the cake, in inches. */
 export const BOARD = 0.6;
+const SWEET = 0.27;
+
+// A few long paths draw much faster than two shapes for each of a hundred pieces.
+function outlinesOf(pieces: Piece[]): string {
+  return pieces.map(({ outline }) => outline).join('');
+}
+
+function sweetsOn(pieces: Piece[]): string {
+  const half = `a${SWEET} ${SWEET} 0 0 0`;
+  return pieces
+    .map(({ middle: [x, y] }) => `M${x - SWEET} ${y}${half} ${2 * SWEET} 0${half} ${-2 * SWEET} 0Z`)
+    .join('');
+}
 
 type Props = {
   tin: Tin;
@@ -37,23 +50,15 @@ export function CutCake({ tin, scale, spare }: Props): ReactElement {
         rx={'rings' in tin ? width / 2 : BOARD}
         fill={well}
       />
-      {pieces.map(({ outline }, index) => (
+      <G stroke={accent} strokeWidth={0.09} strokeLinejoin="round">
+        <Path d={outlinesOf(served)} fill={wash} />
+        {spare > 0 && <Path d={outlinesOf(pieces.slice(served.length))} fill={card} />}
+      </G>
+      {FLAG_COLOURS.map((colour, turn) => (
         <Path
-          key={index}
-          d={outline}
-          fill={index < served.length ? wash : card}
-          stroke={accent}
-          strokeWidth={0.09}
-          strokeLinejoin="round"
-        />
-      ))}
-      {served.map(({ middle: [x, y] }, index) => (
-        <Circle
-          key={index}
-          cx={x}
-          cy={y}
-          r={0.27}
-          fill={FLAG_COLOURS[index % FLAG_COLOURS.length]}
+          key={colour}
+          d={sweetsOn(served.filter((_, index) => index % FLAG_COLOURS.length === turn))}
+          fill={colour}
         />
       ))}
     </Svg>

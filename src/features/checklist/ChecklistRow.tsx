@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useDesk } from '@/blocks/party/context';
 import { TaskLine } from '@/blocks/party/TaskLine';
@@ -9,7 +9,12 @@ import { toolOfTask, TOOLS } from '@/domain/tools/tools';
 
 type Props = { task: Task; partyDate: Day; today: Day; onEdit: (sheet: { task: Task }) => void };
 
-export function ChecklistRow({ task, partyDate, today, onEdit }: Props): ReactElement {
+export const ChecklistRow = memo(function ChecklistRow({
+  task,
+  partyDate,
+  today,
+  onEdit,
+}: Props): ReactElement {
   const { remove, open, readOnly } = useDesk();
   const tool = toolOfTask(task);
 
@@ -23,4 +28,4 @@ export function ChecklistRow({ task, partyDate, today, onEdit }: Props): ReactEl
       trailing={tool && <TagButton label={TOOLS[tool].name} onPress={() => open(tool)} />}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDesk } from '@/blocks/party/context';
@@ -20,7 +20,7 @@ const REPLIES: Record<Rsvp, Omit<TagLook, 'label'> & { next: Rsvp }> = {
 
 type Props = { guest: Guest; onEdit: (sheet: { guest: Guest }) => void };
 
-export function GuestRow({ guest, onEdit }: Props): ReactElement {
+export const GuestRow = memo(function GuestRow({ guest, onEdit }: Props): ReactElement {
   const { edit, remove, readOnly } = useDesk();
   const { next, ...look } = REPLIES[guest.rsvp];
   const label = RSVP_LABELS[guest.rsvp];
@@ -52,4 +52,4 @@ export function GuestRow({ guest, onEdit }: Props): ReactElement {
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ContactLinks } from '@/blocks/ContactLinks';
@@ -20,7 +20,7 @@ const MARKS = [
   ['collected', markCollected],
 ] as const;
 
-export function RegisterRow({ guest }: { guest: Guest }): ReactElement {
+export const RegisterRow = memo(function RegisterRow({ guest }: { guest: Guest }): ReactElement {
   const { edit } = useDesk();
   const details = dotted(
     guest.rsvp !== 'yes' && `RSVP: ${RSVP_LABELS[guest.rsvp]}`,
@@ -59,7 +59,7 @@ export function RegisterRow({ guest }: { guest: Guest }): ReactElement {
       <ContactLinks note={guest.contactNote} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marks: { alignSelf: 'flex-start', flexDirection: 'row', gap: space.sm, paddingBottom: space.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDesk } from '@/blocks/party/context';
@@ -24,7 +24,7 @@ function UnsavedNote({ error }: { error: FieldError }): ReactElement {
 
 type Props = { guest: Guest; onWrite: (guestId: string) => void };
 
-export function ThankYouRow({ guest, onWrite }: Props): ReactElement {
+export const ThankYouRow = memo(function ThankYouRow({ guest, onWrite }: Props): ReactElement {
   const { edit, readOnly } = useDesk();
   const save = (changes: Partial<Guest>): boolean =>
     edit((plan) => patchRecord(plan, 'guests', guest.id, changes));
@@ -63,7 +63,7 @@ export function ThankYouRow({ guest, onWrite }: Props): ReactElement {
       {error && <UnsavedNote error={error} />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The input is a full touch target, which gives the row its padding below.
