@@ -78,7 +78,7 @@ test('buying Pro unlocks its themes and styles, and they stay unlocked with no s
   await expect(app.text('£4.99').first()).toBeVisible();
   await app.button('Buy').click();
   await app.button('Done').click();
-  await expect(page).toHaveURL(/new$/);
+  await expect(app.radio('Wizard')).toBeChecked();
   await page.evaluate(() => localStorage.setItem('dev-store/outcome', 'offline'));
   await page.reload();
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,9 +12,10 @@ import { LIMITS } from '@/domain/limits';
 import { type Theme, THEMES } from '@/domain/packs/catalogue';
 import { readWholeNumber } from '@/domain/reading';
 import type { SetupDraft } from '@/domain/setup/draft';
-import { Accent } from '@/theme/Accent';
 
 import { PictureRadio } from './PictureRadio';
+import { ThemeTiles } from './ThemeTiles';
+import { useThemeChoice } from './useThemeChoice';
 
 /** The room that a tile needs for "Superheroes". */
 const TILE_ROOM = 93;
@@ -29,31 +29,13 @@ export function ThemePicker({ form, isLocked }: Props): ReactElement {
   const columns = Math.max(2, Math.min(5, Math.floor(useRoom() / TILE_ROOM)));
   const current = THEMES.find(({ id }) => id === themeId);
   const age = readWholeNumber(form.draft.childAge, 1, LIMITS.age);
-
-  function choose(theme: Theme): void {
-    if (isLocked(theme)) router.navigate('/pro');
-    else if (theme !== current) form.set({ themeId: theme.id, subStyleId: theme.subStyles[0]?.id });
-  }
+  const choose = useThemeChoice(themeId, isLocked, form.set);
 
   return (
     <>
       <Section title="Theme">
         {error && <ErrorLine error={error} />}
-        <View role="radiogroup" aria-label="Theme">
-          <Grid columns={columns}>
-            {THEMES.map((theme) => (
-              <Accent key={theme.id} theme={theme}>
-                <PictureRadio
-                  name={theme.name}
-                  art={theme.art[0]}
-                  chosen={theme === current}
-                  locked={isLocked(theme)}
-                  onPress={() => choose(theme)}
-                />
-              </Accent>
-            ))}
-          </Grid>
-        </View>
+        <ThemeTiles columns={columns} chosenId={themeId} isLocked={isLocked} onPress={choose} />
         <Button
           compact
           kind="secondary"
