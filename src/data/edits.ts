@@ -1,9 +1,11 @@
 import { notify } from '@/components/overlays/notices';
+import { planBags } from '@/domain/bags/plan';
 import type { Plan } from '@/domain/plan';
 import type { Reading } from '@/domain/reading';
 import type { Preferences } from '@/domain/records/device';
 
 import { store } from './appStore';
+import { loadPack } from './packs';
 import type { PlanEdit } from './store/createStore';
 
 // Each edit tells the parent if it is refused, and returns whether it went ahead.
@@ -18,8 +20,15 @@ function report(outcome: Reading<unknown>): boolean {
   return outcome.ok;
 }
 
+/** The guests' needs and the budget bear on the bag, so it follows every edit to them. */
+function withBagInLine(before: Plan, after: Plan): Plan {
+  return after.guests === before.guests && after.categories === before.categories
+    ? after
+    : planBags(after, loadPack(after.party.themeId));
+}
+
 export function editPlan(partyId: string, change: PlanEdit, { undo }: EditOptions = {}): boolean {
-  const outcome = store.edit(partyId, change);
+  const outcome = store.edit(partyId, (plan) => withBagInLine(plan, change(plan)));
   if (outcome.ok && undo) {
     notify(undo, { action: { label: 'Undo', run: () => editPlan(partyId, outcome.value) } });
   }

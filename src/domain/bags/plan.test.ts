@@ -205,6 +205,13 @@ describe("guests' needs", () => {
     }
   });
 
+  test('once a bag is packed, a new need or a younger child adds a warning and takes nothing out', () => {
+    const packed = aPlan({}, { guests: [aGuest('Dev', { needs: ['milk'], bagPacked: true })] });
+    const after = changeParty(packed, pack, { youngestAge: 1, budgetTotal: 3000 });
+    expect(after.bagItems).toBe(packed.bagItems);
+    expect(contentWarnings(after, itemNamed(after, CHOCOLATE))).toContain('Milk: check for Dev');
+  });
+
   test('a guest who said no changes nothing, and a bag that the parent settled stays', () => {
     const away = aPlan({}, { guests: [{ ...guests[0], rsvp: 'no' }] });
     expect(planBags(away, pack)).toBe(away);

@@ -62,6 +62,8 @@ export function planBags(plan: Plan, pack: Pack): Plan {
   const now = basisOf(plan);
   const before = plan.bagItems.find(({ plannedFor }) => plannedFor)?.plannedFor ?? now;
   if (before.theme !== now.theme) return suggestBag(plan, pack);
+  // Taking an item off the list would not take it out of a packed bag, only its warning.
+  if (plan.guests.some(({ bagPacked }) => bagPacked)) return plan;
   const sameNeeds = (before.needs ?? '') === now.needs;
   if (sameNeeds && before.ages === now.ages && before.funds === now.funds) return plan;
   if (!isSettled(plan, pack)) return suggestBag(plan, pack);

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { useDesk, usePack } from '@/blocks/party/context';
+import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
-import { usePlanWithBags } from '@/blocks/party/usePlanWithBags';
 import { PrintButton } from '@/blocks/print/PrintButton';
 import { ArtTile } from '@/components/Art';
 import { Callout } from '@/components/Callout';
@@ -23,7 +22,7 @@ import { ChildCard } from './ChildCard';
 import { EmergencySteps } from './EmergencySteps';
 
 export function AllergyScreen(): ReactElement {
-  const plan = usePlanWithBags();
+  const plan = usePlan();
   const pack = usePack();
   const { open, readOnly } = useDesk();
   const [urgent, setUrgent] = useState(false);

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { AddToBudgetSheet } from '@/blocks/budget/AddToBudgetSheet';
-import { useDesk, usePack } from '@/blocks/party/context';
+import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
-import { usePlanWithBags } from '@/blocks/party/usePlanWithBags';
 import { Callout } from '@/components/Callout';
 import { useGradually } from '@/components/gradually';
 import { Hero } from '@/components/Hero';
@@ -19,7 +18,7 @@ import { bagCharge } from './charge';
 import { ReadyBagCard } from './ReadyBagCard';
 
 export function BagIdeasScreen(): ReactElement {
-  const plan = usePlanWithBags();
+  const plan = usePlan();
   const { formats, readOnly } = useDesk();
   const [budgeted, setBudgeted] = useState<BagTotals>();
   const bags = readyBags(plan, usePack());

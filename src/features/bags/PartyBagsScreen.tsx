@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { AddToBudgetSheet } from '@/blocks/budget/AddToBudgetSheet';
-import { useDesk, usePack } from '@/blocks/party/context';
+import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
-import { usePlanWithBags } from '@/blocks/party/usePlanWithBags';
 import { Button, ButtonRow, RoundButton } from '@/components/Button';
 import { ChipBar, optionsFrom } from '@/components/Chips';
 import { Empty } from '@/components/Empty';
@@ -26,7 +25,7 @@ import { TotalsScroller } from './TotalsScroller';
 const VIEWS = { contents: 'Contents', toBuy: 'To buy', packing: 'Packing' };
 
 export function PartyBagsScreen(): ReactElement {
-  const plan = usePlanWithBags();
+  const plan = usePlan();
   const pack = usePack();
   const { edit, open, formats, readOnly } = useDesk();
   const [view, setView] = useState<keyof typeof VIEWS>('contents');

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { useDesk, usePack, usePlan } from '@/blocks/party/context';
+import { useDesk, usePlan } from '@/blocks/party/context';
 import { Callout } from '@/components/Callout';
 import { Meter } from '@/components/Meter';
 import { Summary } from '@/components/Summary';
 import { Text } from '@/components/Text';
 import { planBudget } from '@/domain/budget/plan';
 import { leftToSpend, totalSpent, unallocated } from '@/domain/budget/totals';
-import { replan } from '@/domain/setup/replan';
 
 export function BudgetSummary(): ReactElement {
   const plan = usePlan();
-  const pack = usePack();
   const {
     edit,
     formats: { money },
@@ -44,7 +42,7 @@ export function BudgetSummary(): ReactElement {
               ? {
                   label: 'Balance',
                   onPress: () =>
-                    edit((current) => replan(planBudget(current), pack), {
+                    edit(planBudget, {
                       undo: 'The other estimates now share the rest',
                     }),
                 }

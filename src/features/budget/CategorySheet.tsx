@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useDesk, usePack, usePlan } from '@/blocks/party/context';
+import { useDesk, usePlan } from '@/blocks/party/context';
 import { Card } from '@/components/Card';
 import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
@@ -16,7 +16,6 @@ import {
 import { countOf } from '@/domain/lists';
 import { moneyToField } from '@/domain/money/format';
 import type { Category } from '@/domain/records/budget';
-import { replan } from '@/domain/setup/replan';
 import { counted } from '@/domain/words';
 import { newId } from '@/native/newId';
 
@@ -28,7 +27,6 @@ export function CategorySheet({
   onClose: () => void;
 }): ReactElement {
   const plan = usePlan();
-  const pack = usePack();
   const { edit, formats } = useDesk();
   const form = useForm({
     name: category?.name ?? '',
@@ -40,7 +38,7 @@ export function CategorySheet({
     const values = form.check(readCategoryDraft(plan, category?.id, form.draft, formats));
     return (
       values !== undefined &&
-      edit((current) => replan(saveCategory(current, category?.id ?? newId(), values), pack))
+      edit((current) => saveCategory(current, category?.id ?? newId(), values))
     );
   }
 
@@ -53,7 +51,7 @@ export function CategorySheet({
       onDelete={
         category &&
         (() =>
-          edit((current) => replan(removeCategory(current, category.id, newId()), pack), {
+          edit((current) => removeCategory(current, category.id, newId()), {
             undo: `${category.name} deleted`,
           }))
       }

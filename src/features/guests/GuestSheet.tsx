@@ -8,8 +8,6 @@ import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
 import { Sheet } from '@/components/Sheet';
-import { loadPack } from '@/data/packs';
-import { planBags } from '@/domain/bags/plan';
 import { NEED_LABELS } from '@/domain/dietary/labels';
 import { needsAfterTyping } from '@/domain/dietary/read';
 import { guestDraft, readGuestDraft, saveGuest } from '@/domain/guests/edit';
@@ -33,12 +31,7 @@ export function GuestSheet({
 
   function save(): boolean {
     const values = form.check(readGuestDraft(form.draft));
-    return (
-      values !== undefined &&
-      edit((plan) =>
-        planBags(saveGuest(plan, guest?.id ?? newId(), values), loadPack(plan.party.themeId)),
-      )
-    );
+    return values !== undefined && edit((plan) => saveGuest(plan, guest?.id ?? newId(), values));
   }
 
   return (

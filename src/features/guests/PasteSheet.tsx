@@ -6,8 +6,6 @@ import { Card } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
 import { Footnote, Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
-import { loadPack } from '@/data/packs';
-import { planBags } from '@/domain/bags/plan';
 import { saveGuest } from '@/domain/guests/edit';
 import { type Corrections, previewGuests } from '@/domain/guests/paste/preview';
 import { readGuestList } from '@/domain/guests/paste/readGuestList';
@@ -29,14 +27,8 @@ export function PasteSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   function add(): boolean {
     return edit(
-      (plan) =>
-        planBags(
-          included.reduce((next, { guest }) => saveGuest(next, newId(), guest), plan),
-          loadPack(plan.party.themeId),
-        ),
-      {
-        undo: `${counted(included.length, 'guest')} added`,
-      },
+      (plan) => included.reduce((next, { guest }) => saveGuest(next, newId(), guest), plan),
+      { undo: `${counted(included.length, 'guest')} added` },
     );
   }
 

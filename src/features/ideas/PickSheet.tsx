@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { useDesk, usePack } from '@/blocks/party/context';
-import { usePlanWithBags } from '@/blocks/party/usePlanWithBags';
+import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { Warnings } from '@/blocks/Warnings';
 import { ArtTile } from '@/components/Art';
 import { Callout } from '@/components/Callout';
@@ -23,7 +22,7 @@ import { SECTIONS } from './sections';
 const TITLE = 'Pick the rest for me';
 
 export function PickSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const plan = usePlanWithBags();
+  const plan = usePlan();
   const pack = usePack();
   const { edit, formats } = useDesk();
   const [proposal] = useState(() => proposeTheRest(plan, pack));

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { copyText } from '@/blocks/copyText';
-import { useDesk, usePack } from '@/blocks/party/context';
+import { useDesk, usePack, usePlan } from '@/blocks/party/context';
 import { ToolFrame } from '@/blocks/party/ToolFrame';
-import { usePlanWithBags } from '@/blocks/party/usePlanWithBags';
 import { PrintButton } from '@/blocks/print/PrintButton';
 import { LineSheet } from '@/blocks/shopping/LineSheet';
 import { ShoppingRows } from '@/blocks/shopping/ShoppingRows';
@@ -24,7 +23,7 @@ import { ShoppingSummary } from './ShoppingSummary';
 import { UnlistedActivities } from './UnlistedActivities';
 
 export function ShoppingScreen(): ReactElement {
-  const plan = usePlanWithBags();
+  const plan = usePlan();
   const { formats, readOnly } = useDesk();
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
