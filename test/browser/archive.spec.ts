@@ -84,6 +84,7 @@ test('a reflection is saved as it is typed, and text past the limit stays put', 
   await app.field('What worked').fill('a'.repeat(2001));
   await expect(app.text('Keep this to 2000 characters. It has 2001.')).toBeVisible();
   await app.button('Save to archive').click();
+  await expect(app.text('Check “What worked” first')).toBeVisible();
   await app.button('Back').click();
   await app.finish('Keep editing');
   await app.field('What worked').press('Control+End');

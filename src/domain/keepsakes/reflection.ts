@@ -4,7 +4,7 @@ import { withReply } from '@/domain/guests/headcount';
 import { LIMITS } from '@/domain/limits';
 import { countOf } from '@/domain/lists';
 import { type Plan, putRecord } from '@/domain/plan';
-import { type Readings, readText } from '@/domain/reading';
+import { type Reading, readText } from '@/domain/reading';
 import type { Reflection } from '@/domain/records/keepsakes';
 import type { ToolId } from '@/domain/tools/tools';
 
@@ -31,11 +31,8 @@ export function reflectionOf({ party, reflections: [reflection] }: Plan): Reflec
   return reflection ?? { id: 'reflection', partyId: party.id, worked: '', changeNext: '' };
 }
 
-export function readThoughts({ worked, changeNext }: Thoughts): Readings<Thoughts> {
-  return {
-    worked: readText(worked, LIMITS.reflectionLength),
-    changeNext: readText(changeNext, LIMITS.reflectionLength),
-  };
+export function readThought(typed: string): Reading<string> {
+  return readText(typed, LIMITS.reflectionLength);
 }
 
 export function reflect(plan: Plan, changes: Partial<Thoughts & { rating: number }>): Plan {

@@ -8,22 +8,18 @@ import { useLeaveGuard } from '@/blocks/useLeaveGuard';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
+import { notify } from '@/components/overlays/notices';
 import { ask, askToDiscard } from '@/components/overlays/questions';
 import { Footnote } from '@/components/Section';
 import { formatDay } from '@/domain/calendar';
 import { archive, archiveWarning } from '@/domain/keepsakes/archive';
-import {
-  reflect,
-  reflectionOf,
-  THOUGHT_LABELS,
-  THOUGHT_NAMES,
-} from '@/domain/keepsakes/reflection';
+import { reflectionOf, THOUGHT_LABELS, THOUGHT_NAMES } from '@/domain/keepsakes/reflection';
 import { partyTitle } from '@/domain/party/describe';
 import { dotted } from '@/domain/words';
 
 import { Figures } from './Figures';
 import { RatingCard } from './RatingCard';
-import { useThoughts } from './useThoughts';
+import { useThought } from './useThought';
 
 const PROMPTS = {
   worked: 'The game they asked for twice, the food that went first…',
@@ -35,19 +31,21 @@ export function ReflectScreen(): ReactElement {
   const { party } = plan;
   const { edit, readOnly } = useDesk();
   const reflection = reflectionOf(plan);
-  const form = useThoughts(reflection);
-  const { leave } = useLeaveGuard(form.unsaved, askToDiscard);
+  const fields = { worked: useThought('worked'), changeNext: useThought('changeNext') };
+  const unsaved = THOUGHT_NAMES.find((name) => fields[name].error);
+  const { leave } = useLeaveGuard(Boolean(unsaved), askToDiscard);
 
   async function saveToArchive(): Promise<void> {
-    const thoughts = form.check();
-    if (!thoughts) return;
+    if (unsaved) {
+      notify(`Check “${THOUGHT_LABELS[unsaved]}” first: it has not been saved.`, { problem: true });
+      return;
+    }
     const sure = await ask({
       title: `Archive ${party.childName}'s party?`,
       message: archiveWarning(plan, new Date()),
       confirm: 'Save to archive',
     });
-    if (sure && edit((current) => archive(reflect(current, thoughts))))
-      leave(() => openFromHome('/archive'));
+    if (sure && edit(archive)) leave(() => openFromHome('/archive'));
   }
 
   return (
@@ -70,7 +68,7 @@ export function ReflectScreen(): ReactElement {
                 multiline
                 label={THOUGHT_LABELS[name]}
                 placeholder={PROMPTS[name]}
-                {...form.field(name)}
+                {...fields[name]}
               />
             ))}
           </Card>
