@@ -9,6 +9,7 @@ import {
   dietaryLine,
   markArrived,
   markCollected,
+  mayNeedCare,
   registerGroups,
 } from './register';
 
@@ -61,4 +62,5 @@ test('a child with a need who never replied is named too, as is one who said no 
     .guests.filter(({ id }) => ['Chloé', 'Finn'].includes(id))
     .map((guest) => ({ ...guest, dietary: 'egg' }));
   expect(dietaryLine(guests, meal)).toBe('Check dietary needs for Chloé and Finn.');
+  expect(mayNeedCare(guests)).toEqual(guests);
 });

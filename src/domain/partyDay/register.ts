@@ -41,11 +41,15 @@ function named(guests: readonly Guest[]): string {
   return listed(guests.map((guest) => guest.childName));
 }
 
+/** Every child with a dietary need who may be here, replied or not. */
+export function mayNeedCare(guests: readonly Guest[]): Guest[] {
+  return guests.filter((guest) => (guest.rsvp !== 'no' || guest.arrived) && hasDietaryNeed(guest));
+}
+
 /** Whose needs to check, in a step with a meal or the cake. */
 export function dietaryLine(guests: readonly Guest[], step: RunStep): string | undefined {
   if (!needsDietaryCheck(step)) return undefined;
-  const mayBeHere = guests.filter((guest) => guest.rsvp !== 'no' || guest.arrived);
-  const children = mayBeHere.filter(hasDietaryNeed);
+  const children = mayNeedCare(guests);
   return children.length > 0 ? `Check dietary needs for ${named(children)}.` : undefined;
 }
 

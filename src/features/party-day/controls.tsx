@@ -9,10 +9,8 @@ import { Tag } from '@/components/Tag';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useRoom } from '@/components/useRoom';
-import { hasDietaryNeed } from '@/domain/dietary/guest';
-import { countOf } from '@/domain/lists';
 import { slackLine } from '@/domain/partyDay/describe';
-import { attending } from '@/domain/partyDay/register';
+import { attending, mayNeedCare } from '@/domain/partyDay/register';
 import {
   addTime,
   EXTRA_MINUTES,
@@ -105,7 +103,7 @@ export function Shortcuts({ guests, onRegister }: ShortcutProps): ReactElement {
   const styles = useStyles();
   const { open } = useDesk();
   const children = attending(guests);
-  const dietary = countOf(children, hasDietaryNeed);
+  const dietary = mayNeedCare(guests).length;
   const label = children.length > 0 ? counted(children.length, 'guest') : 'Guests';
 
   return (
