@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 
 import type { Entitlement } from '@/domain/records/device';
 
-/** Play sometimes lists no purchases by mistake, so Pro outlasts the last sight of one by this. */
+/** Play sometimes lists no purchases by mistake, so one must stay missing for this long. */
 const GRACE_DAYS = 14;
 
 interface OwnershipAnswer {
@@ -21,10 +21,10 @@ export function nextEntitlement(
   if (answer.proUnlocked) return { proUnlocked: true, lastVerifiedAt };
   if (answer.status !== 'ok' || !current?.proUnlocked) return current;
 
-  const lastSeen = new Date(current.lastVerifiedAt);
-  if (answer.refunded || now >= addDays(lastSeen, GRACE_DAYS)) {
+  const { missingSince = lastVerifiedAt } = current;
+  if (answer.refunded || now >= addDays(missingSince, GRACE_DAYS)) {
     return { proUnlocked: false, lastVerifiedAt };
   }
   // A date from a clock that ran ahead would stretch the grace period.
-  return lastSeen > now ? { proUnlocked: true, lastVerifiedAt } : current;
+  return new Date(missingSince) < now ? current : { ...current, missingSince: lastVerifiedAt };
 }

@@ -13,6 +13,8 @@ export const preferencesSchema = v.object({
 export const entitlementSchema = v.object({
   proUnlocked: v.boolean(),
   lastVerifiedAt: timestamp,
+  /** When the store first stopped listing the purchase. */
+  missingSince: v.optional(timestamp),
 });
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
