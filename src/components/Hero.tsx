@@ -46,7 +46,8 @@ export function Hero({ title, lines, art: [lead, companion], children }: Props):
       <View style={styles.top}>
         <View style={styles.words}>
           <Text level={1} variant={title.length > (roomy ? 18 : 11) ? 'title' : 'display'}>
-            {title}
+            {/* An age is never left alone on the last line. */}
+            {title.replace(/ (?=\d+$)/, '\u00a0')}
           </Text>
           {lines.map((line) => (
             <Text key={line} tone="soft" numberOfLines={4}>
