@@ -15,12 +15,16 @@ export function optionsFrom<Value extends string>(labels: Record<Value, string>)
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
-type ChipProps = { label: string; role: 'radio' | 'checkbox'; on: boolean; onPress: () => void };
+type ChipProps<Value> = Option<Value> & {
+  role: 'radio' | 'checkbox';
+  on: boolean;
+  onPress: (value: Value) => void;
+};
 
-export function Chip({ label, role, on, onPress }: ChipProps): ReactElement {
+export function Chip<Value>({ value, label, role, on, onPress }: ChipProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <Tap role={role} aria-checked={on} onPress={onPress} style={styles.target}>
+    <Tap role={role} aria-checked={on} onPress={() => onPress(value)} style={styles.target}>
       <View style={[styles.chip, on && styles.on]}>
         {on && role === 'checkbox' && <Icon name="check" size={14} tone="onAccent" />}
         <Text variant="label" tone={on ? 'onAccent' : 'ink'} style={styles.label}>
@@ -48,13 +52,7 @@ export function RadioChips<Value>({
   return (
     <View role="radiogroup" aria-label={label} style={useStyles().group}>
       {options.map((option, index) => (
-        <Chip
-          key={index}
-          role="radio"
-          label={option.label}
-          on={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <Chip key={index} role="radio" {...option} on={option.value === value} onPress={onChange} />
       ))}
     </View>
   );

@@ -41,9 +41,9 @@ export function ChipsField<Value>({
           <Chip
             key={option.label}
             role="checkbox"
-            label={option.label}
+            {...option}
             on={value.includes(option.value)}
-            onPress={() => toggle(option.value)}
+            onPress={toggle}
           />
         ))}
       </View>

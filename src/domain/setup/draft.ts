@@ -79,7 +79,7 @@ export function withStart(startTime: string, durationMin: number): Partial<Setup
 
 /** A new end sets the length. An end at or before the start is on the next day. */
 export function withEnd(
-  { startTime, durationMin }: SetupDraft,
+  { startTime, durationMin }: Pick<SetupDraft, 'startTime' | 'durationMin'>,
   endTime: string,
 ): Partial<SetupDraft> {
   if (!startTime || !endTime) return { endTime, durationMin };

@@ -15,6 +15,9 @@ import { spelled } from '@/domain/words';
 import { PickSheet } from './PickSheet';
 import { SECTIONS } from './sections';
 
+const SHELVES = optionsFrom(SECTIONS);
+const CHIPS = [...SHELVES, { value: 'chosen', label: 'All chosen' } as const];
+
 export function ThemePackScreen(): ReactElement {
   const plan = usePlan();
   const pack = usePack();
@@ -27,16 +30,13 @@ export function ThemePackScreen(): ReactElement {
   const style = styleOf(party);
   const [first, second, , , companion] = artOf(party);
   const chosen = chosenIdeas(plan, pack);
-  const shelves = optionsFrom(SECTIONS);
   const groups =
     section === 'chosen'
-      ? shelves
-          .map(({ value, label }) => ({
-            title: label,
-            tool: value,
-            ideas: chosenOn(plan, pack, value),
-          }))
-          .filter(({ ideas }) => ideas.length > 0)
+      ? SHELVES.map(({ value, label }) => ({
+          title: label,
+          tool: value,
+          ideas: chosenOn(plan, pack, value),
+        })).filter(({ ideas }) => ideas.length > 0)
       : shelfFor(plan, pack, section);
 
   return (
@@ -68,7 +68,7 @@ export function ThemePackScreen(): ReactElement {
     >
       <ChipBar<Shelf | 'chosen'>
         label="Section"
-        options={[...shelves, { value: 'chosen', label: 'All chosen' }]}
+        options={CHIPS}
         value={section}
         onChange={setSection}
       />

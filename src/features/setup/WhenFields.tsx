@@ -21,6 +21,7 @@ const MORNING_PICKUP = MINUTES_A_DAY + 10 * 60;
 
 export function WhenFields({ form }: { form: Form<SetupDraft> }): ReactElement {
   const timeFormat = useTimeFormat();
+  const { set } = form;
   const { startTime, endTime, durationMin } = form.draft;
   const start = minutesOf(startTime);
   const overnight = { value: Math.min(MINUTES_A_DAY, MORNING_PICKUP - start), label: 'Overnight' };
@@ -34,13 +35,13 @@ export function WhenFields({ form }: { form: Form<SetupDraft> }): ReactElement {
           label="Start time"
           timeFormat={timeFormat}
           {...form.field('startTime')}
-          onChange={(time) => form.set(withStart(time, durationMin))}
+          onChange={(time) => set(withStart(time, durationMin))}
         />
         <ChoiceField
           label="Duration"
           options={[...LENGTHS, overnight]}
           value={durationMin}
-          onChange={(minutes) => form.set(withStart(startTime, minutes))}
+          onChange={(minutes) => set(withStart(startTime, minutes))}
         />
         <MomentField
           mode="time"
@@ -49,7 +50,7 @@ export function WhenFields({ form }: { form: Form<SetupDraft> }): ReactElement {
           timeFormat={timeFormat}
           value={endTime}
           error={form.field('durationMin').error}
-          onChange={(time) => form.set(withEnd(form.draft, time))}
+          onChange={(time) => set(withEnd({ startTime, durationMin }, time))}
         />
       </Card>
     </Section>
