@@ -1,15 +1,17 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardLift } from '@/native/keyboard';
 import { Moving } from '@/native/Moving';
+import { Springy } from '@/native/Springy';
 import { column, corner, size, space } from '@/theme/metrics';
 import { MOVES } from '@/theme/movement';
 import { paintedStyles } from '@/theme/paintedStyles';
 
 import { Button, RoundButton } from './Button';
 import { SubmitContext } from './form/submit';
+import { Layer } from './Layer';
 import { Overlays } from './overlays/Overlays';
 import { askToDiscard } from './overlays/questions';
 import { Scroller } from './Scroller';
@@ -63,19 +65,16 @@ export function Sheet({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
-      <Moving
-        move={leaving ? MOVES.fadeOut : MOVES.fadeIn}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={dismiss}
-        style={styles.scrim}
-      />
+    <Layer label={title} onDismiss={dismiss}>
+      <Moving move={leaving ? MOVES.fadeOut : MOVES.fadeIn} style={styles.scrim}>
+        <Springy
+          aria-hidden
+          accessible={false}
+          tabIndex={undefined}
+          onPress={dismiss}
+          style={StyleSheet.absoluteFill}
+        />
+      </Moving>
       <KeyboardLift style={[styles.place, { paddingTop: insets.top + space.xl }]}>
         <Moving
           move={leaving ? MOVES.sink : MOVES.rise}
@@ -99,7 +98,9 @@ export function Sheet({
             </View>
           </View>
           <Scroller contentContainerStyle={styles.body}>
-            <SubmitContext value={() => attempt(onSave)}>{children}</SubmitContext>
+            <SubmitContext value={onSave && ((): void => attempt(onSave))}>
+              {children}
+            </SubmitContext>
             {onDelete && (
               <Button
                 kind="danger"
@@ -118,7 +119,7 @@ export function Sheet({
         </Moving>
       </KeyboardLift>
       <Overlays inModal />
-    </Modal>
+    </Layer>
   );
 }
 

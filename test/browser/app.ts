@@ -48,6 +48,13 @@ export function driving(page: Page) {
       await expect(page.getByRole('dialog')).toHaveCount(0);
     },
 
+    /** page.goBack() would wait for a navigation that the app may refuse. */
+    async browserBack() {
+      const browser = await page.context().newCDPSession(page);
+      const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+      await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    },
+
     /** The stored records of one type. Writes follow the paint, so poll it. */
     stored: (type: string) =>
       page.evaluate(

@@ -22,13 +22,6 @@ async function watchWakeLocks(page: Page) {
   return () => page.evaluate('locks.size');
 }
 
-async function pressBrowserBack(page: Page) {
-  // page.goBack() would wait for a navigation that never comes.
-  const browser = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
-}
-
 async function expectAccessible(page: Page) {
   await page.evaluate(() =>
     Promise.allSettled(document.getAnimations().map((move) => move.finished)),
@@ -150,12 +143,12 @@ test("the browser's Back asks first too", async ({ page, app }) => {
   await app.open('/party/mia', at('14:37:00'));
   await app.button('Start Party day mode').click();
   await expect(page).toHaveURL(MODE);
-  await pressBrowserBack(page);
+  await app.browserBack();
   await app.finish('Stay');
   await expect(app.heading('Dino egg hunt')).toBeVisible();
   await expect(page).toHaveURL(MODE);
 
-  await pressBrowserBack(page);
+  await app.browserBack();
   await app.finish('Leave');
   await expect(page).toHaveURL('/party/mia');
 });

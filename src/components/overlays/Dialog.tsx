@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/Button';
+import { Layer } from '@/components/Layer';
 import { Text } from '@/components/Text';
 import { Moving } from '@/native/Moving';
 import { corner, lift, space } from '@/theme/metrics';
@@ -15,13 +16,7 @@ export function Dialog({ question }: { question: OpenQuestion }): ReactElement {
   const { title, message, confirm, cancel = 'Cancel', destructive, answer } = question;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Layer label={title} onDismiss={() => answer(false)}>
       <View style={styles.scrim}>
         <Moving move={MOVES.pop} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
@@ -42,7 +37,7 @@ export function Dialog({ question }: { question: OpenQuestion }): ReactElement {
           </ScrollView>
         </Moving>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

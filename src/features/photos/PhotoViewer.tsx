@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
-import { Modal, type NativeScrollEvent, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhotoImage } from '@/blocks/keepsakes/PhotoImage';
 import { useDesk, usePlan } from '@/blocks/party/context';
 import { Button, RoundButton } from '@/components/Button';
+import { Layer } from '@/components/Layer';
 import { Overlays } from '@/components/overlays/Overlays';
 import { Text } from '@/components/Text';
 import { deletePhoto } from '@/data/deletion';
@@ -111,20 +112,13 @@ function Slides({ startAt, onClose }: Props): ReactElement {
 /** The party's photos, one to a screen. It is dark in either scheme, so that they stand out. */
 export function PhotoViewer(props: Props): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label="Photos"
-      onRequestClose={props.onClose}
-    >
+    <Layer label="Photos" onDismiss={props.onClose}>
       <PaletteContext value={paletteFor('dark', themeOf(usePlan().party))}>
         <Slides {...props} />
         <Overlays inModal />
       </PaletteContext>
       <StatusBar style="light" />
-    </Modal>
+    </Layer>
   );
 }
 
