@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // Playwright can take a rising sheet for a still one, and miss what it aims at.
+    contextOptions: { reducedMotion: 'reduce' },
     serviceWorkers: 'block',
   },
 });

@@ -75,7 +75,12 @@ export function ChipBar<Value>(props: ChoiceProps<Value>): ReactElement {
 }
 
 const useStyles = paintedStyles((colours) => ({
-  target: { minWidth: size.touch, maxWidth: '100%', paddingVertical: space.xs },
+  target: {
+    minWidth: size.touch,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderRadius: corner.round,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,6 +15,7 @@ export const SPRINGY_CSS = `
     user-select: none;
     transition: scale ${pace.press}ms, opacity ${pace.press}ms;
   }
+  :where([data-springy]) { outline-offset: 2px }
   [data-springy]:not([aria-disabled]) { cursor: pointer }
   [data-springy]:not([aria-disabled]):active { opacity: ${pressed.opacity} }
   @media (prefers-reduced-motion: no-preference) {

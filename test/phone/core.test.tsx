@@ -4,7 +4,7 @@ import { selectionAsync } from 'expo-haptics';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { aBusyPlan } from '#test/support/plans';
+import { aBusyPlan, aPlan } from '#test/support/plans';
 import * as schedule from '@/domain/checklist/schedule';
 
 import { launch, press, settle, stored } from './launch';
@@ -65,4 +65,23 @@ test('a crashed screen leads back Home', async () => {
 
   await press('Go Home');
   expect(screen.getByText('Parties')).toBeTruthy();
+});
+
+test("a double tap on the Hub's next task ticks that one alone, and a slower pair ticks two", async () => {
+  await launch('/party/mia', [aPlan()]);
+  for (const [timestamp, done] of [
+    [1000, 1],
+    [1120, 1],
+    [1600, 2],
+    [2000, 3],
+  ]) {
+    const tick = screen.getByRole('checkbox');
+    fireEvent(tick, 'pressIn', {
+      currentTarget: tick,
+      nativeEvent: { pageX: 40, pageY: 400, timestamp },
+    });
+    fireEvent.press(tick);
+    await settle();
+    expect(stored('tasks').filter((task) => task.done)).toHaveLength(done);
+  }
 });

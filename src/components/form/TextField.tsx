@@ -26,7 +26,8 @@ export function Input({ label, onChange, style, ...props }: InputProps): ReactEl
       cursorColor={colours.accent}
       keyboardAppearance={colours.scheme}
       onChangeText={onChange}
-      onSubmitEditing={props.multiline ? undefined : submit}
+      // If the form is refused, the parent carries on typing.
+      {...(submit && !props.multiline && { onSubmitEditing: submit, blurOnSubmit: false })}
       style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}
     />

@@ -66,6 +66,7 @@ export function HubScreen(): ReactElement {
         <Section title="Next up">
           <Card>
             <TaskLine
+              key={next.id}
               chevron
               task={next}
               partyDate={party.date}

@@ -80,6 +80,8 @@ export function PaceButtons({ timetable, index }: PaceProps): ReactElement {
       <View style={styles.pair}>
         <BigButton label={`+${EXTRA_MINUTES} min`} onPress={lengthen} />
         <BigButton
+          // A new button for each step, so that a double tap moves on once.
+          key={index}
           primary
           label={index === timetable.length - 1 ? 'Finish' : 'Next step'}
           onPress={() => edit((plan) => moveOn(plan, new Date()), { undo: 'Moved on' })}
