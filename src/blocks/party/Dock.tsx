@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { type Berth, BERTHS, hubRoute, openTool, toolRoute } from '@/blocks/rout
 import { Icon, type IconName } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { TOOLS } from '@/domain/tools/tools';
+import { type ToolId, TOOLS } from '@/domain/tools/tools';
 import { corner, lift, size, space } from '@/theme/metrics';
 import { paintedStyles } from '@/theme/paintedStyles';
 
@@ -21,12 +21,20 @@ const ICONS: Record<Berth, IconName> = {
 /** Moving between the dock's screens keeps the Hub one step back. */
 export function Dock({ partyId, current }: { partyId: string; current: Berth }): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
+
+  function leaveFor(tool: ToolId): void {
+    const tools =
+      navigation.getState()?.routes.filter(({ params }) => params && 'tool' in params) ?? [];
+    if (tools.length > 1) router.dismiss(tools.length - 1);
+    router.replace(toolRoute(partyId, tool));
+  }
 
   function go(berth: Berth): void {
     if (berth === current) return;
     if (berth === 'hub') router.dismissTo(hubRoute(partyId));
     else if (current === 'hub') openTool(partyId, berth);
-    else router.replace(toolRoute(partyId, berth));
+    else leaveFor(berth);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useDesk, usePlan } from '@/blocks/party/context';
@@ -32,6 +32,11 @@ export function EntertainerScreen(): ReactElement {
   // Once another has taken a deleted one's place, a change of status must not swap it again.
   if (shown && shown.id !== shownId) setShownId(shown.id);
 
+  function show(supplier: string): void {
+    setShownId(supplier);
+    router.setParams({ supplier });
+  }
+
   return (
     <ToolFrame
       tool="entertainer"
@@ -53,7 +58,7 @@ export function EntertainerScreen(): ReactElement {
           label="Entertainers"
           options={entertainers.map(({ id, name }) => ({ value: id, label: name }))}
           value={shown?.id}
-          onChange={setShownId}
+          onChange={show}
         />
       )}
       {shown ? (
@@ -79,7 +84,7 @@ export function EntertainerScreen(): ReactElement {
         <SupplierSheet
           supplier={sheet.supplier}
           type="entertainer"
-          onSaved={setShownId}
+          onSaved={show}
           onClose={() => setSheet(undefined)}
         />
       )}
