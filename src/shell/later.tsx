@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { create } from 'zustand';
 
 import { Waiting } from './Waiting';
@@ -9,6 +9,7 @@ const useRest = create<{ rest?: Rest; failed?: boolean }>(() => ({}));
 
 /** Loads the rest of the app. Resolves to nothing if it could not be fetched. */
 export async function loadTheRest(): Promise<Rest | undefined> {
+  useRest.setState({ failed: false });
   const rest = await import('./beyondHome').catch(() => undefined);
   useRest.setState({ rest, failed: !rest });
   return rest;
@@ -18,6 +19,9 @@ export async function loadTheRest(): Promise<Rest | undefined> {
 function later(name: Exclude<keyof Rest, 'recoverPhotos'>): ComponentType {
   return function Later(): ReactElement {
     const { rest, failed } = useRest();
+    useEffect(() => {
+      if (!useRest.getState().rest) void loadTheRest();
+    }, []);
     const Loaded = rest?.[name];
     return Loaded ? <Loaded /> : <Waiting failed={failed} />;
   };

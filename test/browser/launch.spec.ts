@@ -23,12 +23,32 @@ test('a second bundle that does not arrive is explained, and can be tried again'
   page,
 }) => {
   const app = driving(page);
-  await page.route(SECOND_BUNDLE, (route) => route.abort(), { times: 1 });
+  await page.route(SECOND_BUNDLE, (route) => route.abort());
   await app.open('/party/mia/guests', { plans: [aPlan()] });
 
   await expect(app.text('Bunting did not finish loading')).toBeVisible();
+  await page.route('**/guests', (route) =>
+    page.unroute(SECOND_BUNDLE).then(() => route.continue()),
+  );
   await app.button('Try again').click();
   await expect(app.heading('Guests')).toBeVisible();
+});
+
+test('it is fetched again for the next screen, with no reload', async ({ page }) => {
+  const app = driving(page);
+  await page.route(SECOND_BUNDLE, (route) => route.abort());
+  await app.open('/settings');
+  await app.button('Back').click();
+
+  await page.unrouteAll();
+  await app.button('Plan your first party').click();
+  await expect(app.heading('New party')).toBeVisible();
+});
+
+test('a picture that cannot be fetched leaves only a gap', async ({ page }) => {
+  await page.route('**/art/*', (route) => route.abort());
+  await driving(page).open('/');
+  await expect(page.locator('img[hidden]')).toHaveCount(5);
 });
 
 for (const tool of ['juggling', 'constructor']) {
