@@ -185,3 +185,13 @@ for (const [locale, currency, clock] of [
     });
   });
 }
+
+test('an error that compares two ages goes when either changes', async ({ app }) => {
+  await app.open('/party/new');
+  await fillSetup(app);
+  await app.field('Youngest child').fill('9');
+  await app.button('Create party').click();
+  await expect(app.text('cannot be older')).toBeVisible();
+  await app.field('Age').fill('10');
+  await expect(app.text('cannot be older')).toHaveCount(0);
+});

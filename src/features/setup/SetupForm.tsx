@@ -94,6 +94,8 @@ export function SetupForm({
               min={1}
               max={LIMITS.age}
               {...form.field('childAge')}
+              // Setting the youngest too clears an error that compared the two.
+              onChange={(childAge) => form.set({ childAge, youngestAge: form.draft.youngestAge })}
             />
           </Card>
         </Section>
