@@ -1,3 +1,4 @@
+import { allergensNamedIn } from '@/domain/dietary/named';
 import { LIMITS } from '@/domain/limits';
 import { formatMoney, type MoneyStyle } from '@/domain/money/format';
 import { readPrice } from '@/domain/money/read';
@@ -80,10 +81,12 @@ export function edited(
   if (samePrice && sameAmounts && name === item.name && role === item.role) return item;
 
   const staysEstimated = samePrice && item.estimatePence !== undefined;
+  const known = item.generated ? (item.allergens ?? []) : [];
   return {
     ...item,
     ...{ name, qtyPerBag, packSize, role, userEdited: true },
     ...(!staysEstimated && { ...pricing, estimatePence: undefined }),
+    ...(name !== item.name && { allergens: [...new Set([...known, ...allergensNamedIn(name)])] }),
     ...(role !== item.role && BY_ROLE[role]),
   };
 }

@@ -1,3 +1,4 @@
+import { allergensNamedIn } from '@/domain/dietary/named';
 import { costOfAmounts, formatQuantity } from '@/domain/ideas/cost';
 import { contentsOf, type ItemContents } from '@/domain/ideas/supplies';
 import type { Pack } from '@/domain/packs/schema';
@@ -43,8 +44,7 @@ export function lineNote(pack: Pack, line: FoodLine): string {
     : `This is still priced as “${dish.name}”, and counts as not checked for allergies.`;
 }
 
-/** What a line's supplies hold. A renamed line keeps them, since doubt errs toward a warning. */
-export function lineContents(plan: Plan, pack: Pack, line: FoodLine): ItemContents {
+function suppliedContents(plan: Plan, pack: Pack, line: FoodLine): ItemContents {
   const idea = ideaOfLine(pack, line);
   if (idea) return contentsOf(pack, idea);
   const supplies = lineAmounts(plan, pack, line).map(({ supply }) => supply);
@@ -53,6 +53,14 @@ export function lineContents(plan: Plan, pack: Pack, line: FoodLine): ItemConten
     exclusions: supplies.flatMap(({ exclusions = [] }) => exclusions),
     hazards: supplies.flatMap(({ hazards = [] }) => hazards),
   };
+}
+
+/** What a line's supplies hold, and what a typed name adds to that: doubt errs toward a warning. */
+export function lineContents(plan: Plan, pack: Pack, line: FoodLine): ItemContents {
+  const contents = suppliedContents(plan, pack, line);
+  return isKnownDish(pack, line)
+    ? contents
+    : { ...contents, allergens: [...contents.allergens, ...allergensNamedIn(line.name)] };
 }
 
 /** "20 sandwiches", "144 g" or "10 pieces". */

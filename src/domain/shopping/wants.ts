@@ -1,4 +1,5 @@
 import { bagCount, packCostOf } from '@/domain/bags/cost';
+import { allergensNamedIn } from '@/domain/dietary/named';
 import { mergeAmounts } from '@/domain/ideas/cost';
 import type { ItemContents } from '@/domain/ideas/supplies';
 import { plannedUses, type Use } from '@/domain/ideas/uses';
@@ -75,6 +76,7 @@ export function ownWants(plan: Plan): Want[] {
             packSize: 1,
             packCostMinor: costMinor,
             purposes: [],
+            allergens: allergensNamedIn(name),
           },
         ]
       : [],
