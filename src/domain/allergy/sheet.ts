@@ -90,7 +90,7 @@ function entryFor(guest: Guest, exposures: [string, Exposure[]][]): ChildEntry {
   };
 }
 
-/** What to check for each child with a dietary need who has not said no, ready to show or print. */
+/** What to check for each child with a dietary need who may come, ready to show or print. */
 export function allergySheet(plan: Plan, pack: Pack): AllergySheet {
   const exposures = exposuresOf(plan, pack);
   const unknown = exposures.flatMap(([place, items]) =>

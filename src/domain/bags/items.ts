@@ -48,12 +48,14 @@ export function holds(items: readonly BagItem[], id: string): boolean {
   return items.some((item) => item.id === id);
 }
 
+export function isGot(plan: Plan, item: BagItem): boolean {
+  const mark = markOf(plan, item.id);
+  return Boolean(mark?.boughtQty || mark?.atHome);
+}
+
 /** What the parent added, edited or has already got. The app never takes these out. */
 export function keptItems(plan: Plan): BagItem[] {
-  return plan.bagItems.filter((item) => {
-    const mark = markOf(plan, item.id);
-    return !item.generated || item.userEdited || mark?.boughtQty || mark?.atHome;
-  });
+  return plan.bagItems.filter((item) => !item.generated || item.userEdited || isGot(plan, item));
 }
 
 /** What the app may pick by itself: for this age and style, no hazard or clash, never deleted. */

@@ -177,6 +177,14 @@ describe("the parent's work", () => {
     expect(cost(after)).toBeLessThanOrEqual(3000);
   });
 
+  test('a bag that is all bought gains nothing when there is more money for each child', () => {
+    const bought = plan.bagItems.reduce(
+      (next, { id }) => markLine(next, id, { boughtQty: 60 }),
+      plan,
+    );
+    expect(changeParty(bought, pack, { budgetTotal: 60000 }).bagItems).toBe(plan.bagItems);
+  });
+
   test('what is already bought stays when the money shrinks', () => {
     const bought = markLine(plan, itemNamed(plan, CHOCOLATE).id, { boughtQty: 20 });
     expect(namesIn(changeParty(plan, pack, { budgetTotal: 5000 }))).not.toContain(CHOCOLATE);

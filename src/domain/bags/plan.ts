@@ -8,6 +8,7 @@ import {
   basisOf,
   fillerOf,
   holds,
+  isGot,
   itemFrom,
   keptItems,
   pickableFillers,
@@ -22,6 +23,14 @@ function hasDeletions({ party }: Plan, pack: Pack): boolean {
 /** Whether the parent has decided what the bag holds, so that it no longer follows the money. */
 export function isSettled(plan: Plan, pack: Pack): boolean {
   return plan.bagItems.some(({ adopted }) => adopted) || hasDeletions(plan, pack);
+}
+
+/** Whether the bags exist. Taking an item off the list would then take away only its warning. */
+function isMadeUp(plan: Plan): boolean {
+  return (
+    plan.guests.some(({ bagPacked, arrived }) => bagPacked || arrived) ||
+    plan.bagItems.every((item) => isGot(plan, item))
+  );
 }
 
 function suggestBag(plan: Plan, pack: Pack): Plan {
@@ -62,8 +71,7 @@ export function planBags(plan: Plan, pack: Pack): Plan {
   const now = basisOf(plan);
   const before = plan.bagItems.find(({ plannedFor }) => plannedFor)?.plannedFor ?? now;
   if (before.theme !== now.theme) return suggestBag(plan, pack);
-  // Taking an item off the list would not take it out of a packed bag, only its warning.
-  if (plan.guests.some(({ bagPacked }) => bagPacked)) return plan;
+  if (isMadeUp(plan)) return plan;
   const sameNeeds = (before.needs ?? '') === now.needs;
   if (sameNeeds && before.ages === now.ages && before.funds === now.funds) return plan;
   if (!isSettled(plan, pack)) return suggestBag(plan, pack);

@@ -1,3 +1,4 @@
+import { mayCome } from '@/domain/guests/presence';
 import {
   type Allergen,
   type Diet,
@@ -50,11 +51,11 @@ export function clashingNeeds(guest: Pick<Guest, 'needs'>, contents: Contents): 
   return needsBrokenBy(contents).filter((need) => guest.needs.includes(need));
 }
 
-type Eaters = readonly Pick<Guest, 'childName' | 'needs' | 'rsvp'>[];
+type Eaters = readonly Pick<Guest, 'childName' | 'needs' | 'rsvp' | 'arrived'>[];
 
-/** The names under each need, among all but the guests who said no. */
+/** The names under each need, among the guests who may come. */
 const namesByNeed = remembered((guests: Eaters): Map<DietaryNeed, string> => {
-  const coming = guests.filter(({ rsvp, needs }) => rsvp !== 'no' && needs.length > 0);
+  const coming = guests.filter((guest) => mayCome(guest) && guest.needs.length > 0);
   return new Map(
     DIETARY_NEEDS.flatMap((need) => {
       const children = coming.filter(({ needs }) => needs.includes(need));
@@ -65,12 +66,12 @@ const namesByNeed = remembered((guests: Eaters): Map<DietaryNeed, string> => {
   );
 });
 
-/** What any guest who has not said no avoids, as if they were one eater. */
+/** What any guest who may come avoids, as if they were one eater. */
 export function combinedNeeds(guests: Eaters): Pick<Guest, 'needs'> {
   return { needs: [...namesByNeed(guests).keys()] };
 }
 
-/** Who to check for, by cause, among all but the guests who said no. */
+/** Who to check for, by cause, among the guests who may come. */
 export function namesByCause(guests: Eaters, contents: Contents): Map<string, string> {
   const broken = needsBrokenBy(contents);
   const clashes = new Map([...namesByNeed(guests)].filter(([need]) => broken.includes(need)));

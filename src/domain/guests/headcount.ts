@@ -6,6 +6,8 @@ import type { Plan } from '@/domain/plan';
 import type { Guest, Rsvp } from '@/domain/records/guest';
 import { remembered } from '@/domain/remembered';
 
+import { mayCome } from './presence';
+
 export const RSVP_LABELS: Record<Rsvp, string> = {
   pending: 'Pending',
   yes: 'Yes',
@@ -23,9 +25,9 @@ export function withReply(guests: readonly Guest[], rsvp: Rsvp): Guest[] {
   return guests.filter((guest) => guest.rsvp === rsvp);
 }
 
-/** The guests with a dietary need who have not said no. */
+/** The guests with a dietary need who may come. */
 export function childrenToCheck(guests: readonly Guest[]): Guest[] {
-  return guests.filter((guest) => guest.rsvp !== 'no' && hasDietaryNeed(guest));
+  return guests.filter((guest) => mayCome(guest) && hasDietaryNeed(guest));
 }
 
 /** Everyone who has not said no, and their siblings. */

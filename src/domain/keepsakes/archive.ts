@@ -1,6 +1,6 @@
 import { formatDay } from '@/domain/calendar';
-import { withReply } from '@/domain/guests/headcount';
-import { countOf, sortedBy } from '@/domain/lists';
+import { unthanked } from '@/domain/guests/presence';
+import { sortedBy } from '@/domain/lists';
 import { countdownTo } from '@/domain/party/timing';
 import { patchParty, type Plan } from '@/domain/plan';
 import { counted } from '@/domain/words';
@@ -12,7 +12,7 @@ export function archive(plan: Plan): Plan {
 /** What the parent should know before a party goes into the archive. */
 export function archiveWarning({ party, guests }: Plan, now: Date): string {
   const { phase } = countdownTo(party, now);
-  const unsent = countOf(withReply(guests, 'yes'), (guest) => !guest.thankYouSent);
+  const unsent = unthanked(guests).length;
 
   return [
     phase === 'before' &&

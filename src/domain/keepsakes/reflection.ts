@@ -1,6 +1,7 @@
 import { totalSpent } from '@/domain/budget/totals';
 import type { Formats } from '@/domain/formats';
 import { withReply } from '@/domain/guests/headcount';
+import { attending } from '@/domain/guests/presence';
 import { LIMITS } from '@/domain/limits';
 import { countOf } from '@/domain/lists';
 import { type Plan, putRecord } from '@/domain/plan';
@@ -56,13 +57,17 @@ function spending(plan: Plan, { money }: Formats): PartyFigure {
 
 export function partyFigures(plan: Plan, formats: Formats): PartyFigure[] {
   const { party, guests, tasks, photos } = plan;
-  const came = withReply(guests, 'yes');
+  const came = attending(guests);
   const thanked = countOf(came, (guest) => guest.thankYouSent);
   const done = countOf(tasks, (task) => task.done);
 
   return [
     guests.length > 0
-      ? { tool: 'guests', value: `${came.length} of ${guests.length}`, words: 'guests said yes' }
+      ? {
+          tool: 'guests',
+          value: `${withReply(guests, 'yes').length} of ${guests.length}`,
+          words: 'guests said yes',
+        }
       : { tool: 'guests', value: String(party.guestCount), words: 'planned for' },
     spending(plan, formats),
     { tool: 'checklist', value: `${done} of ${tasks.length}`, words: 'tasks done' },

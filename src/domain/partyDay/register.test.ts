@@ -1,15 +1,18 @@
 import { expect, test } from 'vitest';
 
+import { aGuest } from '#test/support/builders';
 import { aBusyPlan } from '#test/support/plans';
+import { dietaryWarnings } from '@/domain/dietary/match';
+import { childrenToCheck } from '@/domain/guests/headcount';
+import { attending, unthanked } from '@/domain/guests/presence';
 import type { Plan } from '@/domain/plan';
 
 import {
-  attending,
+  bagLine,
   collectionLine,
   dietaryLine,
   markArrived,
   markCollected,
-  mayNeedCare,
   registerGroups,
 } from './register';
 
@@ -62,5 +65,21 @@ test('a child with a need who never replied is named too, as is one who said no 
     .guests.filter(({ id }) => ['Chloé', 'Finn'].includes(id))
     .map((guest) => ({ ...guest, dietary: 'egg' }));
   expect(dietaryLine(guests, meal)).toBe('Check dietary needs for Chloé and Finn.');
-  expect(mayNeedCare(guests)).toEqual(guests);
+  expect(childrenToCheck(guests)).toEqual(guests);
+});
+
+test('a child who said no and came is warned about, and owed a thank-you', () => {
+  const guests = [aGuest('Finn', { rsvp: 'no', arrived: true, needs: ['eggs'] })];
+  expect(dietaryWarnings(guests, { allergens: ['eggs'] })).toEqual(['Eggs: check for Finn']);
+  expect(unthanked(guests)).toEqual(guests);
+});
+
+test('a bag with something that its child avoids is named as the bags go out', () => {
+  const milky = {
+    ...plan,
+    guests: [aGuest('Ben', { needs: ['milk'] }), aGuest('Kit', { needs: ['fish'] })],
+  };
+  const warned = milky.runSteps.filter((step) => bagLine(milky, step));
+  expect(warned.map(({ title }) => title)).toEqual(['Party bags', 'Pickup']);
+  expect(bagLine(milky, warned[0])).toBe('Check the bag for Ben: Foil-wrapped chocolate dinosaur.');
 });

@@ -1,17 +1,13 @@
-import { hasDietaryNeed } from '@/domain/dietary/guest';
-import { byName, withReply } from '@/domain/guests/headcount';
+import { itemsToCheck } from '@/domain/bags/packing';
+import { byName, childrenToCheck, withReply } from '@/domain/guests/headcount';
 import { patchRecord, type Plan } from '@/domain/plan';
 import type { Guest } from '@/domain/records/guest';
 import type { RunStep } from '@/domain/records/runStep';
-import { needsDietaryCheck } from '@/domain/runSheet/steps';
+import { sourceOf } from '@/domain/runSheet/layout';
+import { needsDietaryCheck, stageOf } from '@/domain/runSheet/steps';
 import { listed } from '@/domain/words';
 
 const MOST_NAMED = 4;
-
-/** Those who said yes, and those who came without saying so. */
-export function attending(guests: readonly Guest[]): Guest[] {
-  return guests.filter((guest) => guest.rsvp === 'yes' || guest.arrived);
-}
 
 /** Everyone invited, grouped by reply alone, so that a tick never moves a row. */
 export function registerGroups(guests: readonly Guest[]): [heading: string, guests: Guest[]][] {
@@ -41,16 +37,25 @@ function named(guests: readonly Guest[]): string {
   return listed(guests.map((guest) => guest.childName));
 }
 
-/** Every child with a dietary need who may be here, replied or not. */
-export function mayNeedCare(guests: readonly Guest[]): Guest[] {
-  return guests.filter((guest) => (guest.rsvp !== 'no' || guest.arrived) && hasDietaryNeed(guest));
-}
-
 /** Whose needs to check, in a step with a meal or the cake. */
 export function dietaryLine(guests: readonly Guest[], step: RunStep): string | undefined {
   if (!needsDietaryCheck(step)) return undefined;
-  const children = mayNeedCare(guests);
+  const children = childrenToCheck(guests);
   return children.length > 0 ? `Check dietary needs for ${named(children)}.` : undefined;
+}
+
+/** Whose bag holds something that they avoid, in the steps where bags are handed out. */
+export function bagLine({ guests, bagItems }: Plan, step: RunStep): string | undefined {
+  if (step.source !== sourceOf('bags') && stageOf(step) !== 'pickup') return undefined;
+  const children = childrenToCheck(guests).filter(
+    (guest) => itemsToCheck(guest, bagItems).length > 0,
+  );
+  const items = new Set(
+    children.flatMap((guest) => itemsToCheck(guest, bagItems).map(({ name }) => name)),
+  );
+  return children.length > 0
+    ? `Check the bag for ${named(children)}: ${listed([...items])}.`
+    : undefined;
 }
 
 /** Who is waiting to go home. Says nothing if the register was not used. */

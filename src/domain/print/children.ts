@@ -1,4 +1,4 @@
-import { withReply } from '@/domain/guests/headcount';
+import { attending, mayCome } from '@/domain/guests/presence';
 import type { Plan } from '@/domain/plan';
 import type { Guest } from '@/domain/records/guest';
 
@@ -8,11 +8,11 @@ import { timesOver } from './counting';
 export type Child = { id: string; name?: string };
 
 export function invitedGuests({ guests }: Plan): Guest[] {
-  return guests.filter((guest) => guest.rsvp !== 'no');
+  return guests.filter(mayCome);
 }
 
 export function attendingGuests({ guests }: Plan): Guest[] {
-  return withReply(guests, 'yes');
+  return attending(guests);
 }
 
 export function birthdayChild({ party }: Plan): Child {

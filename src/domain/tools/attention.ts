@@ -3,6 +3,7 @@ import type { Day } from '@/domain/calendar';
 import { overdueTasks } from '@/domain/checklist/schedule';
 import type { Formats } from '@/domain/formats';
 import { childrenToCheck, suggestedGuestCount, withReply } from '@/domain/guests/headcount';
+import { unthanked } from '@/domain/guests/presence';
 import { countOf } from '@/domain/lists';
 import type { Pack } from '@/domain/packs/schema';
 import { capacityWarning } from '@/domain/party/capacity';
@@ -81,7 +82,7 @@ type Context = { pack: Pack; today: Day; ended: boolean; formats: Formats };
 export function concernsOf(plan: Plan, { pack, today, ended, formats }: Context): Concern[] {
   if (plan.party.status === 'archived') return [];
   const overdue = ended && today === plan.party.date ? 0 : overdueTasks(plan, today).length;
-  const unthanked = countOf(withReply(plan.guests, 'yes'), (guest) => !guest.thankYouSent);
+  const unsent = unthanked(plan.guests).length;
 
   return [
     ...when(overdue, {
@@ -98,9 +99,9 @@ export function concernsOf(plan: Plan, { pack, today, ended, formats }: Context)
       });
     }),
     ...(ended
-      ? when(unthanked, {
+      ? when(unsent, {
           tool: 'thank-yous',
-          message: `${counted(unthanked, 'thank-you')} still to send`,
+          message: `${counted(unsent, 'thank-you')} still to send`,
         })
       : beforeTheDay(plan, pack)),
   ];

@@ -3,7 +3,8 @@ import { leftToSpend } from '@/domain/budget/totals';
 import { type Day, formatDay } from '@/domain/calendar';
 import { cakePortions } from '@/domain/food/quantities';
 import type { Formats } from '@/domain/formats';
-import { childrenToCheck, withReply } from '@/domain/guests/headcount';
+import { childrenToCheck } from '@/domain/guests/headcount';
+import { attending } from '@/domain/guests/presence';
 import { chosenIdeas, chosenOn, type Shelf, shelfFor, shotProgress } from '@/domain/ideas/shelves';
 import { forParty } from '@/domain/ideas/suitability';
 import { LIMITS } from '@/domain/limits';
@@ -73,9 +74,10 @@ function ideasOn(shelf: Shelf): Status {
 
 /** Every tool, by the last part of its route, in the Hub's order. */
 export const TOOLS = {
-  overview: tool('Overview', 'Plan', '1f388', ({ party }, { today }) =>
-    party.status === 'archived' ? 'Archived' : daysLeftLabel(party, today),
-  ),
+  overview: tool('Overview', 'Plan', '1f388', ({ party }, { today, onTheDay }) => {
+    if (party.status === 'archived') return 'Archived';
+    return onTheDay ? 'Today' : daysLeftLabel(party, today);
+  }),
   'theme-pack': tool(
     'Theme pack',
     'Plan',
@@ -108,7 +110,7 @@ export const TOOLS = {
     party.venueName ? 'Ready to send' : 'Add an address',
   ),
   'thank-yous': tool('Thank-yous', 'Guests', '1f381', ({ guests }) =>
-    outOf(withReply(guests, 'yes'), (guest) => guest.thankYouSent, 'None yet'),
+    outOf(attending(guests), (guest) => guest.thankYouSent, 'None yet'),
   ),
 
   'food-planner': tool(

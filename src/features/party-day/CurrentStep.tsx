@@ -5,7 +5,7 @@ import { usePack, usePlan } from '@/blocks/party/context';
 import { Button, RoundButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import type { Craft, Game } from '@/domain/packs/schema';
-import { dietaryLine } from '@/domain/partyDay/register';
+import { bagLine, dietaryLine } from '@/domain/partyDay/register';
 import type { LiveStep } from '@/domain/partyDay/timetable';
 import { ideaOfStep } from '@/domain/runSheet/describe';
 import { stageOf } from '@/domain/runSheet/steps';
@@ -70,9 +70,9 @@ function Rules({ idea, onRules }: { idea: Game | Craft; onRules: OnRules }): Rea
 
 export function CurrentStep({ live, onRules }: { live: LiveStep; onRules: OnRules }): ReactElement {
   const { step, from, to } = live;
-  const { guests } = usePlan();
+  const plan = usePlan();
   const idea = ideaOfStep(usePack(), step);
-  const dietary = dietaryLine(guests, step);
+  const dietary = dietaryLine(plan.guests, step) ?? bagLine(plan, step);
 
   return (
     <Spotlight art={step.art} kicker="Now" title={step.title}>

@@ -7,8 +7,11 @@ import { useGradually } from '@/components/gradually';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { Summary } from '@/components/Summary';
-import { countOf, firstAcross } from '@/domain/lists';
-import { attending, registerGroups } from '@/domain/partyDay/register';
+import { Text } from '@/components/Text';
+import { attending } from '@/domain/guests/presence';
+import { countOf, firstAcross, sumOf } from '@/domain/lists';
+import { registerGroups, stillHere } from '@/domain/partyDay/register';
+import { counted } from '@/domain/words';
 
 import { RegisterRow } from './RegisterRow';
 
@@ -18,6 +21,8 @@ export function RegisterSheet({ onClose }: { onClose: () => void }): ReactElemen
   const drawn = useGradually(guests.length, 10);
   const arrived = countOf(guests, (guest) => guest.arrived);
   const collected = countOf(guests, (guest) => guest.collected);
+  const here = stillHere(guests);
+  const siblings = sumOf(here, (guest) => guest.siblings);
 
   function openGuests(): void {
     onClose();
@@ -40,7 +45,13 @@ export function RegisterSheet({ onClose }: { onClose: () => void }): ReactElemen
             { label: 'Arrived', value: `${arrived} of ${attending(guests).length}` },
             { label: 'Collected', value: arrived > 0 ? `${collected} of ${arrived}` : '0' },
           ]}
-        />
+        >
+          {siblings > 0 && (
+            <Text variant="small" tone="soft">
+              {counted(here.length + siblings, 'child', 'children')} here, with siblings
+            </Text>
+          )}
+        </Summary>
       )}
       {firstAcross(registerGroups(guests), drawn).map(({ heading, items, total }) => (
         <Section key={heading} title={heading} aside={total}>

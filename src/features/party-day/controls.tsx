@@ -9,8 +9,9 @@ import { Tag } from '@/components/Tag';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useRoom } from '@/components/useRoom';
+import { childrenToCheck } from '@/domain/guests/headcount';
+import { attending } from '@/domain/guests/presence';
 import { slackLine } from '@/domain/partyDay/describe';
-import { attending, mayNeedCare } from '@/domain/partyDay/register';
 import {
   addTime,
   EXTRA_MINUTES,
@@ -105,7 +106,7 @@ export function Shortcuts({ guests, onRegister }: ShortcutProps): ReactElement {
   const styles = useStyles();
   const { open } = useDesk();
   const children = attending(guests);
-  const dietary = mayNeedCare(guests).length;
+  const dietary = childrenToCheck(guests).length;
   const label = children.length > 0 ? counted(children.length, 'guest') : 'Guests';
 
   return (

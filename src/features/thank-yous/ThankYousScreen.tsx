@@ -9,7 +9,8 @@ import { Meter } from '@/components/Meter';
 import { Section } from '@/components/Section';
 import { Summary } from '@/components/Summary';
 import { Text } from '@/components/Text';
-import { byName, withReply } from '@/domain/guests/headcount';
+import { byName } from '@/domain/guests/headcount';
+import { attending } from '@/domain/guests/presence';
 import { countOf } from '@/domain/lists';
 import type { Guest } from '@/domain/records/guest';
 import { counted } from '@/domain/words';
@@ -38,13 +39,13 @@ export function ThankYousScreen(): ReactElement {
   const { party, guests } = usePlan();
   const { open, readOnly } = useDesk();
   const [writingTo, setWritingTo] = useState<string>();
-  const attending = byName(withReply(guests, 'yes'));
-  const drawn = useGradually(attending.length, 7);
-  const recipient = attending.find(({ id }) => id === writingTo);
+  const came = byName(attending(guests));
+  const drawn = useGradually(came.length, 7);
+  const recipient = came.find(({ id }) => id === writingTo);
 
   return (
     <ToolFrame tool="thank-yous" subtitle={`With love from ${party.childName}`}>
-      {attending.length === 0 ? (
+      {came.length === 0 ? (
         <Empty
           art="1f381"
           title={readOnly ? 'No one to thank' : 'No one to thank yet'}
@@ -53,10 +54,10 @@ export function ThankYousScreen(): ReactElement {
         />
       ) : (
         <>
-          <ThanksSoFar guests={attending} />
-          <Section title="Guests and gifts" aside={attending.length}>
+          <ThanksSoFar guests={came} />
+          <Section title="Guests and gifts" aside={came.length}>
             <Card>
-              {attending.slice(0, drawn).map((guest) => (
+              {came.slice(0, drawn).map((guest) => (
                 <ThankYouRow key={guest.id} guest={guest} onWrite={setWritingTo} />
               ))}
             </Card>
