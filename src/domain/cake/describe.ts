@@ -1,3 +1,4 @@
+import { cakeBatches } from '@/domain/food/quantities';
 import { countOf } from '@/domain/lists';
 import type { Cake } from '@/domain/packs/schema';
 import { capitalised, listed, spelled } from '@/domain/words';
@@ -63,6 +64,7 @@ export function cuttingGuide(cakes: readonly Tin[]): { size: string; method: str
 export function choiceNote([cake, ...others]: readonly Cake[], portions: number): string {
   if (!cake) return 'Open one for its flavours and steps. Tick to choose.';
   if (others.length > 0) return `Each chosen cake is priced for all ${portions} portions.`;
-  const batches = Math.ceil(portions / cake.serves);
-  return `Your cake serves ${cake.serves}, so ${batches === 1 ? 'one is enough' : `its price is for ${batches} of them`}.`;
+  const batches = cakeBatches(cake, portions);
+  const amount = `${String(batches).replace('.5', '½')} ${cake.level === 'shop' ? 'of them' : 'times the recipe'}`;
+  return `Your cake serves ${cake.serves}, so ${batches === 1 ? 'one is enough' : `its price is for ${amount}`}.`;
 }

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
+import { packOf } from '#test/support/builders';
 import { sumOf } from '@/domain/lists';
 
-import { cakesTitle, cuttingGuide, sliceSize } from './describe';
+import { cakesTitle, choiceNote, cuttingGuide, sliceSize } from './describe';
 import { piecesOf } from './pieces';
 import { cakesFor, portionsIn, tinsOf } from './tins';
 
@@ -55,4 +56,18 @@ test('the guide says how to cut each size once', () => {
     { size: '23 × 33\u00a0cm (9 × 13 in)', method: 'Cut 4 long strips, then cut each into 6.' },
   ]);
   expect(sliceSize('finger')).toBe('5 × 2.5 cm (2 × 1 in)');
+});
+
+test.each([
+  ['easy', 5, 'Your cake serves 24, so one is enough.'],
+  ['easy', 25, 'Your cake serves 24, so its price is for 1½ times the recipe.'],
+  ['easy', 37, 'Your cake serves 24, so its price is for 2 times the recipe.'],
+  ['shop', 17, 'Your cake serves 16, so its price is for 2 of them.'],
+])('the %s cake for %i: %s', (level, portions, note) => {
+  expect(
+    choiceNote(
+      packOf().cakes.filter((cake) => cake.level === level),
+      portions,
+    ),
+  ).toBe(note);
 });

@@ -1,3 +1,4 @@
+import type { Cake } from '@/domain/packs/schema';
 import { ageBandOf } from '@/domain/party/ages';
 import type { FoodLine } from '@/domain/records/foodLine';
 import type { Party } from '@/domain/records/party';
@@ -74,6 +75,15 @@ export function lineWorking(party: Party, line: FoodLine): string {
 /** Guests and adults, and a tenth more, rounded up. */
 export function cakePortions(party: Party): number {
   return roundedUp(cakeSum(party));
+}
+
+/** How many times over a cake is needed. A recipe grows by halves, and a shop cake by whole ones. */
+export function cakeBatches(
+  { serves, level }: Pick<Cake, 'serves' | 'level'>,
+  portions: number,
+): number {
+  const parts = level === 'shop' ? 1 : 2;
+  return Math.max(1, Math.ceil((parts * portions) / serves) / parts);
 }
 
 export function cakeWorking(party: Party): string {

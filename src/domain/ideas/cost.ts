@@ -1,4 +1,9 @@
-import { cakePortions, childrenQuantity, lineQuantity } from '@/domain/food/quantities';
+import {
+  cakeBatches,
+  cakePortions,
+  childrenQuantity,
+  lineQuantity,
+} from '@/domain/food/quantities';
 import { sumOf } from '@/domain/lists';
 import { type Currency, fromPence } from '@/domain/money/currencies';
 import type { Need, Pack, Supply } from '@/domain/packs/schema';
@@ -13,7 +18,7 @@ export type Amount = { supply: Supply; qty: number };
 
 /** How many times over this party needs a listed quantity, as a fraction. */
 function scaleOf(plan: Plan, idea: Idea, per: Need['per']): [times: number, over: number] {
-  if ('serves' in idea) return [Math.ceil(cakePortions(plan.party) / idea.serves), 1];
+  if ('serves' in idea) return [cakeBatches(idea, cakePortions(plan.party)), 1];
   if (!('course' in idea)) return [per === 'child' ? plan.party.guestCount : 1, 1];
 
   const line = plan.foodLines.find(({ ideaId }) => ideaId === idea.id);
