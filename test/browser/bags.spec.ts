@@ -1,8 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { aGuest } from '#test/support/builders';
+import { aGuest, packOf } from '#test/support/builders';
 import { aBusyPlan, aPlan } from '#test/support/plans';
+import { shoppingList } from '@/domain/shopping/list';
+import { markLine } from '@/domain/shopping/marks';
 
 import { expect, test } from './app';
 
@@ -121,6 +123,16 @@ test('the bag follows a reply, a deletion and its Undo, with no bag screen opene
   await expect.poll(names).toContain('chocolate');
   await app.button('Undo').click();
   await expect.poll(names).not.toContain('chocolate');
+});
+
+test('shopping that is all ticked, and not recorded, leads to the budget', async ({ app }) => {
+  const bought = shoppingList(aPlan(), packOf())
+    .sections.flatMap(({ lines }) => lines)
+    .reduce((plan, { id, qtyInPacks }) => markLine(plan, id, { boughtQty: qtyInPacks }), aPlan());
+  await app.open('/party/mia/shopping-list', { plans: [bought] });
+  await expect(app.text('Add what you paid to the budget')).toBeVisible();
+  await app.button('Budget').click();
+  await expect(app.heading('Budget')).toBeVisible();
 });
 
 test('a single gift is offered when no bag fits', async ({ app }) => {

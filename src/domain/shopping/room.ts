@@ -17,6 +17,8 @@ export type Room = {
   /** What is still to pay for the venue and the parent's own categories, and their names. */
   keptMinor: number;
   keptFor: string[];
+  /** What is ticked as bought, beyond all the spending that could be for it. */
+  unrecordedMinor: number;
 };
 
 /** The part of the list that "Add to budget" has already made into expenses. */
@@ -38,15 +40,23 @@ function inBudgetAlready(plan: Plan, pack: Pack): number {
 
 /** The one sum by which the shopping fits the budget or does not. */
 export function roomAfter(plan: Plan, pack: Pack, { totalMinor, toBuyMinor }: Tally): Room {
+  const venue = categoryOf(plan, 'venue');
   const kept = plan.categories
-    .filter((category) => !category.generated || category === categoryOf(plan, 'venue'))
+    .filter((category) => !category.generated || category === venue)
     .map((category) => ({ ...category, unpaid: category.estimateMinor - spentIn(plan, category) }))
     .filter(({ unpaid }) => unpaid > 0);
   const keptMinor = sumOf(kept, ({ unpaid }) => unpaid);
-  const toPay = Math.min(toBuyMinor, Math.max(0, totalMinor - inBudgetAlready(plan, pack)));
+  // A tick spends nothing, so what is bought still weighs on the budget until an expense stands for it.
+  const recorded = sumOf(plan.expenses, ({ categoryId, sourceTool, amountMinor }) =>
+    categoryId === venue?.id || sourceTool === 'suppliers' ? 0 : amountMinor,
+  );
+  const unrecordedMinor = Math.max(0, totalMinor - toBuyMinor - recorded);
+  const toPay =
+    unrecordedMinor + Math.min(toBuyMinor, Math.max(0, totalMinor - inBudgetAlready(plan, pack)));
   return {
     roomMinor: Math.max(0, leftToSpend(plan) - keptMinor) - toPay,
     keptMinor,
+    unrecordedMinor,
     keptFor: kept.map(({ name }) => name),
   };
 }

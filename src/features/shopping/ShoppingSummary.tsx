@@ -18,6 +18,7 @@ type Props = {
 export function ShoppingSummary({ tally, left, room }: Props): ReactElement {
   const {
     formats: { money },
+    open,
     readOnly,
   } = useDesk();
   const { count, bought, totalMinor, toBuyMinor } = tally;
@@ -30,7 +31,7 @@ export function ShoppingSummary({ tally, left, room }: Props): ReactElement {
           { label: 'Estimated total', value: money(totalMinor) },
           left < 0
             ? { label: 'Over budget by', value: money(-left), tone: 'danger' }
-            : { label: 'Left to spend', value: money(left) },
+            : { label: 'Budget left', value: money(left) },
         ]}
       >
         <Meter label="Bought" value={bought} max={count} />
@@ -43,7 +44,14 @@ export function ShoppingSummary({ tally, left, room }: Props): ReactElement {
       {!readOnly && left >= 0 && room.roomMinor < 0 && (
         <Callout
           tone="caution"
-          message={`The rest costs ${money(-room.roomMinor)} more than the budget has left${keptClause(room, money)}. Tap anything that you already have at home.`}
+          message={`The shopping costs ${money(-room.roomMinor)} more than the budget has left${keptClause(room, money)}. Tap anything that you already have at home.`}
+        />
+      )}
+      {!readOnly && bought === count && room.unrecordedMinor > totalMinor / 2 && (
+        <Callout
+          icon="budget"
+          message="Add what you paid to the budget: a tick does not spend it."
+          action={{ label: 'Budget', onPress: () => open('budget') }}
         />
       )}
     </>
