@@ -1,3 +1,4 @@
+import { NEW_DATE_TASK } from '@/domain/checklist/newDate';
 import { reflectionOf } from '@/domain/keepsakes/reflection';
 import { LIMITS } from '@/domain/limits';
 import type { MoneyStyle } from '@/domain/money/format';
@@ -56,7 +57,9 @@ export function planFromTemplate(earlier: Plan, party: Party, pack: Pack): Plan 
       ...{ currency, dismissed, spareBags, backupVenue, budgetTotal, venueType },
       lastTimeNote: reflectionOf(earlier).changeNext,
     },
-    tasks: moved(earlier.tasks).map((task) => ({ ...task, done: false, caughtUpFor: undefined })),
+    tasks: moved(earlier.tasks)
+      .filter(({ id }) => id !== NEW_DATE_TASK)
+      .map((task) => ({ ...task, done: false, caughtUpFor: undefined })),
     runSteps: moved(earlier.runSteps),
     guests: moved(earlier.guests).map(uninvited),
     categories: moved(earlier.categories),

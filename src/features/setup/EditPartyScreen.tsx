@@ -6,10 +6,12 @@ import { goBack, goHome, hubRoute } from '@/blocks/routes';
 import { ask } from '@/components/overlays/questions';
 import { deleteParty } from '@/data/deletion';
 import { loadPack } from '@/data/packs';
+import { withNewDateTask } from '@/domain/checklist/newDate';
 import { themeName } from '@/domain/packs/catalogue';
 import { setupOf } from '@/domain/setup/draft';
 import { changeParty } from '@/domain/setup/replan';
 import { themeChangeMessage } from '@/domain/setup/themeChange';
+import { useToday } from '@/native/clock';
 
 import { type SaveSetup, SetupForm } from './SetupForm';
 
@@ -17,6 +19,7 @@ export function EditPartyScreen(): ReactElement {
   const plan = usePlan();
   const { party } = plan;
   const { edit, formats, readOnly } = useDesk();
+  const today = useToday();
   const hub = hubRoute(party.id);
   if (readOnly) return <Redirect href={hub} />;
 
@@ -27,8 +30,11 @@ export function EditPartyScreen(): ReactElement {
       !(await ask({ title: `Change to ${themeName(answers)}?`, message, confirm: 'Change theme' }))
     )
       return;
-    if (edit((current) => changeParty(current, loadPack(answers.themeId), answers)))
-      leave(() => goBack(hub));
+    const saved = edit((current) => {
+      const changed = changeParty(current, loadPack(answers.themeId), answers);
+      return answers.date === current.party.date ? changed : withNewDateTask(changed, today);
+    });
+    if (saved) leave(() => goBack(hub));
   };
 
   return (
