@@ -139,6 +139,10 @@ const useStyles = paintedStyles((colours) => ({
     alignItems: 'center',
     columnGap: space.md,
     paddingVertical: space.sm,
+    // The focus ring lies inside the row, and clear of its words.
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
+    outlineOffset: -2,
   },
   words: { flex: 1 },
   wrapping: { flexWrap: 'wrap' },
