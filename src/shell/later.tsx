@@ -10,7 +10,7 @@ const useRest = create<{ rest?: Rest; failed?: boolean }>(() => ({}));
 /** Loads the rest of the app. Resolves to nothing if it could not be fetched. */
 export async function loadTheRest(): Promise<Rest | undefined> {
   useRest.setState({ failed: false });
-  const rest = await import('./beyondHome').catch(() => undefined);
+  const rest = await import('./beyondHome').catch((error) => void console.error(error));
   useRest.setState({ rest, failed: !rest });
   return rest;
 }
