@@ -28,3 +28,7 @@ test("a parent's own food and bag item reach the child's card, and still count a
   expect(children[0].places.flatMap(({ items }) => items.map(({ name }) => name))).toEqual(names);
   expect(notChecked.map(({ name }) => name)).toEqual(names);
 });
+
+test('a pasted megabyte gives nothing away', () => {
+  expect(allergensNamedIn(`peanut ${'x'.repeat(1e6)}`)).toEqual([]);
+});
