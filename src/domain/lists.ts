@@ -30,8 +30,12 @@ export function firstAcross<Item>(
   });
 }
 
+export function changedFields<Value extends object>(before: Value, after: Value): (keyof Value)[] {
+  const fields = Object.keys({ ...before, ...after }) as (keyof Value)[];
+  return fields.filter((field) => before[field] !== after[field]);
+}
+
 /** `before` itself when `after` holds the same, so that it is neither drawn nor saved again. */
 export function unlessChanged<Value extends object>(before: Value, after: Value): Value {
-  const fields = Object.keys({ ...before, ...after }) as (keyof Value)[];
-  return fields.every((field) => before[field] === after[field]) ? before : after;
+  return changedFields(before, after).length > 0 ? after : before;
 }

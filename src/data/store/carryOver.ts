@@ -1,4 +1,5 @@
 import type { Contents } from '@/data/saving/slots';
+import { changedFields } from '@/domain/lists';
 import { LIST_NAMES, type Plan } from '@/domain/plan';
 
 // A three-way merge: each function repeats on `onto` the change that turned `from` into `to`.
@@ -6,10 +7,7 @@ import { LIST_NAMES, type Plan } from '@/domain/plan';
 
 function carryFields<Item extends object>(from: Item, to: Item, onto: Item): Item {
   if (from === to) return onto;
-  const fields = Object.keys({ ...from, ...to }) as (keyof Item)[];
-  const changes = fields
-    .filter((field) => from[field] !== to[field])
-    .map((field) => [field, to[field]]);
+  const changes = changedFields(from, to).map((field) => [field, to[field]]);
   return { ...onto, ...Object.fromEntries(changes) };
 }
 
